@@ -1,0 +1,45 @@
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-haptics', () => ({
+  impactAsync: jest.fn(async () => {}),
+  ImpactFeedbackStyle: { Light: 'light' },
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+jest.mock('expo-file-system', () => {
+  const written = new Map();
+  class File {
+    constructor(folder, name) {
+      this.uri = `${folder}/${name}`;
+    }
+    create() {
+      written.set(this.uri, '');
+    }
+    write(text) {
+      written.set(this.uri, text);
+    }
+  }
+  return { File, Paths: { cache: 'file:///cache' }, written };
+});
+
+// The real sheet waits for a layout, which a test renderer never gives it.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { ScrollView, TextInput } = require('react-native');
+  return {
+    __esModule: true,
+    default: ({ children }) => children,
+    BottomSheetScrollView: ScrollView,
+    BottomSheetTextInput: TextInput,
+  };
+});

@@ -1,0 +1,65 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+const typescript = require('typescript-eslint');
+
+/** Each layer may import only the layers after it. */
+const LAYERS = ['app', 'modules', 'components', 'hooks', 'constants', 'store', 'services', 'core'];
+const TESTS = ['**/__tests__/**', 'e2e/**'];
+
+const oneWayImports = LAYERS.map((layer, index) => ({
+  target: `./${layer}`,
+  from: [...LAYERS.slice(0, index), 'testing', 'bench', 'e2e'].map((above) => `./${above}`),
+  message: `Imports run one way: ${LAYERS.join(', ')}.`,
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'build', 'ios', 'android', '.expo', '.stryker-tmp', 'test-results'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: { 'no-empty': 'error', 'max-lines': ['error', 320], eqeqeq: 'error' },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: oneWayImports }],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['{app,modules,components,hooks}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', '@react-native-async-storage/async-storage'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Colours belong in constants/palette.ts.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['core/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', 'zustand*'] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[property.name='random']",
+          message: 'The core takes time and ids as arguments.',
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,31 @@
+// A zone with clock changes, so that date tests mean the same on every machine.
+process.env.TZ = 'America/New_York';
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/build', '<rootDir>/.stryker-tmp'],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['<rootDir>/app/__tests__/support/nativeMocks.js'],
+  testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      transform: { '\\.[jt]sx?$': 'babel-jest' },
+      testMatch: ['<rootDir>/{core,services,store}/**/*.test.ts'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
