@@ -1,0 +1,21 @@
+import type { Answer, Rating, Resistance } from './model';
+
+export type Weight = 'Light' | 'Medium' | 'Heavy';
+
+export function resistanceOf({ ease, motivation }: Rating): Resistance {
+  return (3 - ease + (3 - motivation) + 1) as Resistance;
+}
+
+export function isHeavy(resistance: Resistance | null): boolean {
+  return (resistance ?? 0) >= 4;
+}
+
+export function weightOf(resistance: Resistance): Weight {
+  if (isHeavy(resistance)) return 'Heavy';
+  return resistance === 3 ? 'Medium' : 'Light';
+}
+
+/** A piece is smaller than its parent, so easier, but no more fun. */
+export function easierRating({ ease, motivation }: Rating): Rating {
+  return { ease: Math.min(ease + 1, 3) as Answer, motivation };
+}

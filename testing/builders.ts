@@ -1,0 +1,56 @@
+import type { Answer, Completion, Rating, Resistance, Task } from '@/core/model';
+import { resistanceOf } from '@/core/rating';
+import { localDateOf, timestampOf } from '@/core/time';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+/** 09:00 local time on an ordinary Wednesday. */
+export const MORNING = new Date(2026, 2, 18, 9).getTime();
+
+const ANSWERS: Answer[] = [1, 2, 3];
+export const ALL_RATINGS: Rating[] = ANSWERS.flatMap((ease) =>
+  ANSWERS.map((motivation) => ({ ease, motivation })),
+);
+
+/** One rating for each resistance. */
+export const R: Record<Resistance, Rating> = {
+  1: { ease: 3, motivation: 3 },
+  2: { ease: 3, motivation: 2 },
+  3: { ease: 2, motivation: 2 },
+  4: { ease: 1, motivation: 2 },
+  5: { ease: 1, motivation: 1 },
+};
+
+export function pendingTask(id: string, rating: Rating, createdAt: number, title = id): Task {
+  return {
+    id,
+    title,
+    ...rating,
+    resistance: resistanceOf(rating),
+    status: 'pending',
+    parentId: null,
+    createdAt: timestampOf(createdAt),
+    updatedAt: timestampOf(createdAt),
+    doneAt: null,
+    postponeCount: 0,
+    postponedUntilIndex: null,
+  };
+}
+
+/** `task` as finished at `time` outside a combo, with its completion. */
+export function finished(task: Task, time: number, id = `c-${task.id}`): [Task, Completion] {
+  const doneAt = timestampOf(time);
+  return [
+    { ...task, status: 'done', doneAt, updatedAt: doneAt },
+    {
+      id,
+      taskId: task.id,
+      doneAt,
+      localDate: localDateOf(time),
+      resistance: task.resistance,
+      points: task.resistance * 10,
+      comboAtFinish: 1,
+    },
+  ];
+}
