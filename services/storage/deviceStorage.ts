@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { DeviceStorage } from './types';
+
+export const phoneStorage: DeviceStorage = {
+  keys: () => AsyncStorage.getAllKeys(),
+  read: (keys) => AsyncStorage.multiGet(keys),
+  write: (pairs) => AsyncStorage.multiSet(pairs),
+  remove: (keys) => AsyncStorage.multiRemove(keys),
+};
+
+let keepRequest: Promise<unknown> | undefined;
+
+export const browserStorage: DeviceStorage = {
+  ...phoneStorage,
+  // In a browser `multiSet` carries on past a failure, which could hide a split task's pieces.
+  async write(pairs) {
+    for (const [key, value] of pairs) await AsyncStorage.setItem(key, value);
+  },
+  onOutsideChange(listener) {
+    window.addEventListener('storage', ({ key }) => key !== null && listener(key));
+  },
+  // Once per visit, since some browsers prompt. Pages on plain HTTP have no `navigator.storage`.
+  askToKeep: () => (keepRequest ??= Promise.resolve(navigator.storage?.persist())),
+};

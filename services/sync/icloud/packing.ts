@@ -1,0 +1,78 @@
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { array, nullable, number, object, parse, string, tuple, union, unknown } from 'valibot';
+
+import { fullTask, taskEntry } from '@/core/model';
+import type { Completion, Entry, Timestamp } from '@/core/model';
+import { completionSchema, markerSchema, taskSchema } from '@/core/schemas';
+import { timestampOf } from '@/core/time';
+import { daysBefore, markerOf, PURGE_AFTER_DAYS } from '@/core/upkeep';
+
+export const BUCKET_COUNT = 128;
+const KEEP_CLOSED_DAYS = 90;
+
+export type Cutoffs = { closed: Timestamp; deleted: Timestamp };
+
+/** Part of the cloud format: every release must put an id in the same bucket. */
+export function bucketOf(id: string): number {
+  let hash = 0;
+  for (let index = 0; index < id.length; index += 1) {
+    hash = (hash * 31 + id.charCodeAt(index)) % 1_000_003;
+  }
+  return hash % BUCKET_COUNT;
+}
+
+export function cutoffsAt(now: number): Cutoffs {
+  return { closed: daysBefore(now, KEEP_CLOSED_DAYS), deleted: daysBefore(now, PURGE_AFTER_DAYS) };
+}
+
+/** What the cloud keeps of an entry: of a long-closed task, only its completion or a marker. */
+export function compacted(entry: Entry, cutoffs: Cutoffs): Entry {
+  if (entry.completion) {
+    return entry.task && entry.completion.doneAt < cutoffs.closed
+      ? { ...entry, task: null }
+      : entry;
+  }
+  const task = fullTask(entry);
+  if (task?.status !== 'split' && task?.status !== 'deleted') return entry;
+  const cutoff = task.status === 'split' ? cutoffs.closed : cutoffs.deleted;
+  return task.updatedAt < cutoff ? taskEntry(markerOf(task, task.status)) : entry;
+}
+
+/** doneAt in ms, localDate, resistance, points, combo, and the id where it is not the task's. */
+const completionRow = tuple([number(), string(), number(), number(), number(), nullable(string())]);
+const rowsSchema = array(tuple([string(), unknown(), nullable(completionRow)]));
+const entrySchema = object({
+  id: string(),
+  task: nullable(union([taskSchema, markerSchema])),
+  completion: nullable(completionSchema),
+});
+
+function rowOf({ id, taskId, doneAt, ...one }: Completion): unknown[] {
+  const ownId = id === taskId ? null : id;
+  return [Date.parse(doneAt), one.localDate, one.resistance, one.points, one.comboAtFinish, ownId];
+}
+
+export function pack(entries: readonly Entry[]): string {
+  const rows = entries.map(({ id, task, completion }) => [
+    id,
+    task,
+    completion && rowOf(completion),
+  ]);
+  return btoa(strFromU8(deflateSync(strToU8(JSON.stringify(rows))), true));
+}
+
+/** Throws when the text is not a whole bucket. */
+export function unpack(text: string): Entry[] {
+  const rows: unknown = JSON.parse(strFromU8(inflateSync(strToU8(atob(text), true))));
+  return parse(rowsSchema, rows).map(([id, task, row]) => {
+    if (!row) return parse(entrySchema, { id, task, completion: null });
+    const [time, localDate, resistance, points, comboAtFinish, ownId] = row;
+    const doneAt = timestampOf(time);
+    const figures = { doneAt, localDate, resistance, points, comboAtFinish };
+    return parse(entrySchema, {
+      id,
+      task,
+      completion: { id: ownId ?? id, taskId: id, ...figures },
+    });
+  });
+}

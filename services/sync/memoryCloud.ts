@@ -1,0 +1,54 @@
+import { mergeEntries } from '@/core/merge';
+import type { Entry, Timestamp } from '@/core/model';
+import { stampAfter } from '@/core/time';
+
+import { pause } from '../clock/clock';
+import type { Clock } from '../clock/clock';
+import { entryOf, recordsOf } from './syncRecords';
+import type { SyncStore } from './types';
+
+export type Connection = { absent: boolean; failing: boolean; delay: number };
+export type MemoryCloud = { connect(connection: Connection): SyncStore };
+
+/** A cloud in memory. Each `connect` is one device, and its connection can change at any time. */
+export function createMemoryCloud(clock: Clock): MemoryCloud {
+  const held = new Map<string, { entry: Entry; arrivedAt: Timestamp }>();
+  const listeners = new Set<() => void>();
+  let lastArrival: Timestamp | null = null;
+
+  function connect(connection: Connection): SyncStore {
+    const reachable = (): boolean => !connection.absent && !connection.failing;
+
+    async function reach(): Promise<void> {
+      if (connection.delay > 0) await pause(clock, connection.delay);
+      if (!reachable()) throw new Error('The cloud cannot be reached.');
+    }
+
+    return {
+      async push(record) {
+        await reach();
+        const incoming = entryOf(record);
+        if (!incoming) throw new Error(`${record.key} is not a valid record.`);
+        const old = held.get(incoming.id)?.entry;
+        const entry = mergeEntries(old, incoming);
+        if (entry === old) return;
+        lastArrival = stampAfter(lastArrival, clock.now());
+        held.set(entry.id, { entry, arrivedAt: lastArrival });
+        for (const listener of listeners) listener();
+      },
+      async pullSince(timestamp) {
+        await reach();
+        const records = [...held.values()]
+          .filter(({ arrivedAt }) => timestamp === null || arrivedAt > timestamp)
+          .flatMap(({ entry }) => recordsOf(entry));
+        return { records, until: lastArrival };
+      },
+      status: () => (connection.absent ? { state: 'off', reason: 'absent' } : { state: 'on' }),
+      onChange(listener) {
+        listeners.add(() => reachable() && listener());
+      },
+    };
+  }
+
+  return { connect };
+}

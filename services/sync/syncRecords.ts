@@ -1,0 +1,35 @@
+import { union } from 'valibot';
+
+import { completionEntry, taskEntry } from '@/core/model';
+import type { Entry } from '@/core/model';
+import { completionSchema, markerSchema, taskSchema } from '@/core/schemas';
+
+import { decode } from '../decode';
+import { keyOf, kindOf } from '../storage/layout';
+import type { SyncRecord } from './types';
+
+const taskOrMarkerSchema = union([taskSchema, markerSchema]);
+
+/** The completion comes first, so that no device sees a done task without its points. */
+export function recordsOf({ task, completion }: Entry): SyncRecord[] {
+  const records: SyncRecord[] = [];
+  if (completion) {
+    const key = keyOf('completion', completion.id);
+    records.push({ key, value: JSON.stringify(completion), updatedAt: completion.doneAt });
+  }
+  if (task) {
+    const key = keyOf('task', task.id);
+    records.push({ key, value: JSON.stringify(task), updatedAt: task.updatedAt });
+  }
+  return records;
+}
+
+/** Undefined for a damaged record, which the device that owns it will push again. */
+export function entryOf({ key, value }: SyncRecord): Entry | undefined {
+  if (kindOf(key) === 'completion') {
+    const completion = decode(completionSchema, value);
+    return completion && completionEntry(completion);
+  }
+  const task = decode(taskOrMarkerSchema, value);
+  return task && taskEntry(task);
+}
