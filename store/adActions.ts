@@ -1,0 +1,62 @@
+import { allowsPersonalizedAds } from '@/core/settings';
+import type { ConsentQuestion } from '@/services/ads/types';
+
+import type { Records } from './records';
+import type { Services, StateStore } from './state';
+
+export type AdActions = {
+  /** The first-launch questions, from the first one that is still open. */
+  runConsent(): Promise<void>;
+  askAgain(question: ConsentQuestion): Promise<void>;
+  answerQuestion(agreed: boolean): void;
+  /** Leaves a repeated question with its earlier answer. */
+  withdrawQuestion(): void;
+  loadBanner(): Promise<void>;
+};
+
+export function createAdActions(
+  state: StateStore,
+  records: Records,
+  services: Services,
+): AdActions {
+  let resolveQuestion: ((agreed: boolean) => void) | undefined;
+
+  const ads = services.openAds({
+    ask: (question) =>
+      new Promise((resolve) => {
+        resolveQuestion = resolve;
+        state.setState({ question });
+      }),
+    answers() {
+      const { adConsent, trackingStatus } = state.getState().settings;
+      return { adConsent, trackingStatus };
+    },
+    remember: records.updateSettings,
+  });
+
+  async function requestConsent(again?: ConsentQuestion): Promise<void> {
+    await ads.requestConsent(again);
+    const answers = { adConsent: ads.consentState(), trackingStatus: ads.trackingStatus() };
+    records.updateSettings({ ...answers, adIntroSeen: true, consentStarted: undefined });
+    state.setState({ question: null });
+  }
+
+  async function loadBanner(): Promise<void> {
+    const personalized = allowsPersonalizedAds(ads.consentState(), ads.trackingStatus());
+    state.setState({ banner: (await ads.showBanner({ personalized })) ?? 'failed' });
+  }
+
+  return {
+    runConsent() {
+      records.updateSettings({ consentStarted: true });
+      return requestConsent();
+    },
+    async askAgain(question) {
+      await requestConsent(question);
+      await loadBanner();
+    },
+    answerQuestion: (agreed) => resolveQuestion?.(agreed),
+    withdrawQuestion: () => state.setState({ question: null }),
+    loadBanner,
+  };
+}
