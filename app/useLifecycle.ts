@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
+
+import type { AppStore } from '@/store/createAppStore';
+
+const FEEDBACK_MS = 5500;
+/** A screen reader first reads out the new card, and Undo is several swipes away. */
+const SPOKEN_FEEDBACK_MS = 30_000;
+
+/** Tells the store when the app comes and goes. */
+export function useForegroundEvents({ actions }: AppStore): void {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') actions.enterForeground();
+      if (status === 'background') actions.enterBackground();
+    });
+    return () => subscription.remove();
+  }, [actions]);
+
+  // A browser window that stayed in view overnight only reports focus.
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    window.addEventListener('focus', actions.refresh);
+    return () => window.removeEventListener('focus', actions.refresh);
+  }, [actions]);
+}
+
+/** Ends each confirmation, and with it the offer to undo, whichever screen is in view. */
+export function useFeedbackTimeout({ state, actions }: AppStore): void {
+  useEffect(() => {
+    let duration = FEEDBACK_MS;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // Browsers cannot tell, and always answer yes.
+    if (Platform.OS !== 'web') {
+      AccessibilityInfo.isScreenReaderEnabled().then((enabled) => {
+        if (enabled) duration = SPOKEN_FEEDBACK_MS;
+      }, console.warn);
+    }
+    const unsubscribe = state.subscribe(({ feedback }, before) => {
+      if (feedback === before.feedback) return;
+      clearTimeout(timer);
+      if (feedback) timer = setTimeout(actions.dismissFeedback, duration);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [state, actions]);
+}

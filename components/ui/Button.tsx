@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BUTTON_HEIGHT, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/metrics';
+import { paletteStyles } from '@/hooks/usePalette';
+
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type ButtonProps = {
+  label: string;
+  onPress: () => void;
+  kind?: 'primary' | 'plain' | 'danger';
+  icon?: IconName;
+  /** Shares the width of a `ButtonRow`. */
+  grow?: boolean;
+};
+
+export function Button({ label, onPress, kind = 'plain', icon, grow }: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const tone = kind === 'plain' ? 'text' : 'onFill';
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, styles[kind], grow && styles.grow]}
+    >
+      {icon && <Icon name={icon} size={18} tone={tone} />}
+      <Text strong centered tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Buttons side by side, which wrap when large text leaves no room. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().row}>{children}</View>;
+}
+
+export type RoundButtonProps = { label: string; icon: IconName; onPress: () => void };
+
+export function RoundButton({ label, icon, onPress }: RoundButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={useStyles().round}>
+      <Icon name={icon} size={18} />
+    </Touchable>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  button: {
+    minHeight: BUTTON_HEIGHT,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+  },
+  label: { flexShrink: 1 },
+  primary: { backgroundColor: palette.accentFill },
+  plain: { backgroundColor: palette.raised, borderWidth: 1, borderColor: palette.border },
+  danger: { backgroundColor: palette.dangerFill },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: '28%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  round: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

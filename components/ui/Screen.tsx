@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/metrics';
+import { useShortScreen } from '@/hooks/useShortScreen';
+
+import { RoundButton } from './Button';
+import { Text } from './Text';
+
+export type ScreenHeaderProps = {
+  kicker: string;
+  title: string;
+  onBack?: () => void;
+  /** Sits at the right. */
+  accessories?: ReactNode;
+};
+
+export function ScreenHeader({
+  kicker,
+  title,
+  onBack,
+  accessories,
+}: ScreenHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      {onBack && <RoundButton label="Back" icon="arrow-left" onPress={onBack} />}
+      <View style={accessories ? styles.titlesBeside : styles.titlesAlone}>
+        <Text size="caption" tone="accent" strong style={styles.kicker}>
+          {kicker}
+        </Text>
+        <Text size="title" heading={1}>
+          {title}
+        </Text>
+      </View>
+      {accessories}
+    </View>
+  );
+}
+
+export type ScreenProps = ScreenHeaderProps & { children: ReactNode };
+
+/** A header over content that fills the height, and scrolls when it needs more. */
+export function Screen({ children, ...header }: ScreenProps): ReactElement {
+  const short = useShortScreen();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, short && styles.shortContent]}
+    >
+      <ScreenHeader {...header} />
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: SPACE.lg, paddingBottom: SPACE.sm, gap: SPACE.lg },
+  shortContent: { paddingTop: SPACE.sm, gap: SPACE.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  titlesBeside: { flexGrow: 1 },
+  titlesAlone: { flex: 1 },
+  kicker: { textTransform: 'uppercase', letterSpacing: 1.5 },
+});

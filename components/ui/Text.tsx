@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Text as PlainText, StyleSheet } from 'react-native';
+import type { TextProps as PlainTextProps } from 'react-native';
+
+import { FACES, TEXT_SIZES } from '@/constants/type';
+import { paletteStyles } from '@/hooks/usePalette';
+
+export type TextProps = PlainTextProps & {
+  size?: keyof typeof TEXT_SIZES;
+  tone?: 'text' | 'muted' | 'accent' | 'onFill';
+  strong?: boolean;
+  centered?: boolean;
+  heading?: 1 | 2;
+};
+
+export function Text({
+  size = 'body',
+  tone = 'text',
+  strong,
+  centered,
+  heading,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const tones = useTones();
+  const face = strong ? styles.strong : styles.regular;
+  return (
+    <PlainText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      style={[face, styles[size], tones[tone], centered && styles.centered, style]}
+      {...rest}
+    />
+  );
+}
+
+const useTones = paletteStyles((palette) => ({
+  text: { color: palette.text },
+  muted: { color: palette.muted },
+  accent: { color: palette.accentText },
+  onFill: { color: palette.onFill },
+}));
+
+const styles = StyleSheet.create({ ...FACES, ...TEXT_SIZES, centered: { textAlign: 'center' } });

@@ -1,0 +1,104 @@
+import type { KeyboardEvent, ReactElement, Ref } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/metrics';
+import type { Answer } from '@/core/model';
+import { paletteStyles } from '@/hooks/usePalette';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export const ANSWER_WORDS: Record<Answer, string> = { 3: 'Yes', 2: 'Medium', 1: 'No' };
+const ANSWERS: readonly Answer[] = [3, 2, 1];
+const KEY_STEPS: Record<string, number> = {
+  ArrowRight: 1,
+  ArrowDown: 1,
+  ArrowLeft: -1,
+  ArrowUp: -1,
+  ' ': 0,
+};
+
+export type ThreeWayChoiceProps = {
+  label: string;
+  /** Segments get `${testID}-1` to `${testID}-3`. */
+  testID: string;
+  value: Answer | null;
+  onChange: (answer: Answer) => void;
+  ref?: Ref<View>;
+};
+
+export function ThreeWayChoice({
+  label,
+  testID,
+  value,
+  onChange,
+  ref,
+}: ThreeWayChoiceProps): ReactElement {
+  const styles = useStyles();
+
+  /** The keys of a radio group, in a browser. Phones never call this. */
+  function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+    const step = KEY_STEPS[event.key];
+    if (step === undefined) return;
+    event.preventDefault();
+    const segments = [...event.currentTarget.querySelectorAll<HTMLElement>('[role="radio"]')];
+    const focused = segments.findIndex((segment) => segment === event.target);
+    const from = focused < 0 && value ? ANSWERS.indexOf(value) : focused;
+    const to = from < 0 ? Math.min(step, 0) : (from + step) % ANSWERS.length;
+    segments.at(to)?.focus();
+    onChange(ANSWERS.at(to) ?? 3);
+  }
+
+  return (
+    <View
+      ref={ref}
+      role="radiogroup"
+      aria-label={label}
+      tabIndex={-1}
+      style={styles.track}
+      {...{ onKeyDown }}
+    >
+      {ANSWERS.map((answer) => (
+        <Touchable
+          key={answer}
+          role="radio"
+          aria-checked={answer === value}
+          testID={`${testID}-${answer}`}
+          {...tabStop(answer === (value ?? 3))}
+          onPress={() => {
+            Keyboard.dismiss();
+            onChange(answer);
+          }}
+          style={[styles.segment, answer === value && styles.chosen]}
+        >
+          <Text strong centered tone={answer === value ? 'onFill' : 'muted'}>
+            {ANSWER_WORDS[answer]}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+/** A browser tabs to one segment per group. On Android a negative index would hide the others. */
+function tabStop(isStop: boolean): { tabIndex?: 0 | -1 } {
+  return Platform.OS === 'web' ? { tabIndex: isStop ? 0 : -1 } : {};
+}
+
+const useStyles = paletteStyles((palette) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: RADIUS.bar,
+    backgroundColor: palette.raised,
+  },
+  segment: {
+    flexGrow: 1,
+    minWidth: '30%',
+    paddingHorizontal: SPACE.xs,
+    justifyContent: 'center',
+    borderRadius: RADIUS.bar - 3,
+  },
+  chosen: { backgroundColor: palette.accentFill },
+}));

@@ -1,0 +1,34 @@
+import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
+import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
+import { Platform } from 'react-native';
+import type { TextStyle } from 'react-native';
+
+export const FONT_FILES = { Outfit_400Regular, Outfit_600SemiBold };
+
+const onWeb = Platform.OS === 'web';
+
+function face(family: keyof typeof FONT_FILES): TextStyle {
+  return { fontFamily: onWeb ? `${family}, system-ui, sans-serif` : family };
+}
+
+/** Browsers apply the user's text size to rem only, which React Native's types do not allow. */
+function scalable(points: number): number {
+  return onWeb ? (`${points / 16}rem` as unknown as number) : points;
+}
+
+function size(fontSize: number, lineHeight: number): TextStyle {
+  return { fontSize: scalable(fontSize), lineHeight: scalable(lineHeight) };
+}
+
+export const FACES = { regular: face('Outfit_400Regular'), strong: face('Outfit_600SemiBold') };
+
+export const TEXT_SIZES = {
+  caption: size(12, 16),
+  small: size(14, 20),
+  body: size(16, 22),
+  subtitle: size(18, 24),
+  large: size(20, 28),
+  title: size(24, 30),
+  task: size(26, 36),
+  display: size(34, 40),
+};

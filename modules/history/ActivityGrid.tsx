@@ -1,0 +1,80 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Panel } from '@/components/ui/Panel';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/metrics';
+import { counted } from '@/constants/wording';
+import type { ActivityDay } from '@/core/activity';
+import { paletteStyles, usePalette } from '@/hooks/usePalette';
+import { slicesOf } from '@/services/slices';
+
+const LEGEND = ['0', '1–2', '3–5', '6+'];
+
+/** Each column is seven days, and the last cell is today. */
+export function ActivityGrid({ days }: { days: ActivityDay[] }): ReactElement {
+  const styles = useStyles();
+  const { shades } = usePalette();
+  const today = days.at(-1);
+  return (
+    <Panel>
+      <Text strong heading={2}>
+        The last ten weeks
+      </Text>
+      <View style={styles.grid}>
+        <View aria-hidden style={styles.weekdays}>
+          {days.slice(0, 7).map(({ date }) => (
+            <Text key={date} size="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+              {format(parseISO(date), 'EEEEEE')}
+            </Text>
+          ))}
+        </View>
+        {[...slicesOf(days, 7)].map((week, index) => (
+          <View key={index} style={styles.week}>
+            {week.map((day) => (
+              <View
+                key={day.date}
+                accessible
+                role="img"
+                testID={`day-${day.date}`}
+                aria-label={`${format(parseISO(day.date), 'EEEE d MMMM')}: ${counted(day.count, 'task')} done`}
+                style={[
+                  styles.cell,
+                  day === today && styles.today,
+                  { backgroundColor: shades[day.shade] },
+                ]}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+      <View style={styles.legend}>
+        <Text size="caption" tone="muted" style={styles.legendTitle}>
+          Tasks a day
+        </Text>
+        {LEGEND.map((range, shade) => (
+          <View key={range} style={styles.key}>
+            <View style={[styles.swatch, { backgroundColor: shades[shade] }]} />
+            <Text size="caption" tone="muted">
+              {range}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  grid: { flexDirection: 'row', gap: SPACE.xs },
+  weekdays: { justifyContent: 'space-around', paddingRight: SPACE.xs },
+  week: { flex: 1, gap: SPACE.xs, justifyContent: 'space-around' },
+  cell: { aspectRatio: 1, borderRadius: 6 },
+  today: { borderWidth: 2, borderColor: palette.text },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
+  legendTitle: { flexGrow: 1 },
+  key: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  swatch: { width: 12, height: 12, borderRadius: 3 },
+}));

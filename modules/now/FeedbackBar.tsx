@@ -1,0 +1,91 @@
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Animated, Platform, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACE, TRANSITION_MS } from '@/constants/metrics';
+import { LIVE_REGION, useAnnouncement } from '@/hooks/useAnnouncement';
+import { useActions, useAppState } from '@/hooks/useAppStore';
+import { paletteStyles } from '@/hooks/usePalette';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import type { Feedback } from '@/store/state';
+
+const BAR_HEIGHT = 48;
+const SLIDE = { toValue: 0, duration: TRANSITION_MS, useNativeDriver: Platform.OS !== 'web' };
+
+type Answered = Exclude<Feedback, { kind: 'added' }>;
+
+function headlineOf(feedback: Answered): string {
+  switch (feedback.kind) {
+    case 'done':
+      return `+${feedback.points} points${feedback.combo > 1 ? ` · combo ${feedback.combo}` : ''}`;
+    case 'postponed':
+      return 'It will come back later';
+    case 'split':
+      return `Now in ${feedback.pieces} pieces`;
+  }
+}
+
+/** Its space is always kept, so the bar covers nothing and moves nothing. */
+export function FeedbackBar(): ReactElement {
+  const feedback = useAppState((state) =>
+    state.feedback?.kind === 'added' ? null : state.feedback,
+  );
+  return (
+    <View {...LIVE_REGION} style={useStyles().slot}>
+      {feedback && <Bar feedback={feedback} />}
+    </View>
+  );
+}
+
+function Bar({ feedback }: { feedback: Answered }): ReactElement {
+  const styles = useStyles();
+  const { undo } = useActions();
+  const reducedMotion = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(reducedMotion ? 0 : SPACE.sm));
+  const headline = headlineOf(feedback);
+
+  useEffect(() => Animated.timing(translateY, SLIDE).start(), [translateY]);
+  useAnnouncement(`${feedback.title}: ${headline}`);
+
+  return (
+    <Animated.View testID="feedback" style={[styles.bar, { transform: [{ translateY }] }]}>
+      <View style={styles.words}>
+        <Text size="small" strong numberOfLines={1}>
+          {headline}
+        </Text>
+        <Text size="caption" tone="muted" numberOfLines={1}>
+          {feedback.title}
+        </Text>
+      </View>
+      {'reversal' in feedback && (
+        <Touchable
+          aria-label="Undo"
+          accessibilityHint={feedback.title}
+          onPress={undo}
+          style={styles.undo}
+        >
+          <Text size="small" tone="accent" strong>
+            Undo
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  slot: { minHeight: BAR_HEIGHT, marginHorizontal: SPACE.lg },
+  bar: {
+    minHeight: BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.bar,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  words: { flex: 1, paddingHorizontal: SPACE.lg },
+  undo: { paddingHorizontal: SPACE.lg, justifyContent: 'center', borderRadius: RADIUS.bar },
+}));

@@ -1,0 +1,59 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Problem } from '@/components/ui/Problem';
+import { Text } from '@/components/ui/Text';
+import { ThreeWayChoice } from '@/components/ui/ThreeWayChoice';
+import { SPACE } from '@/constants/metrics';
+import type { DraftProblems, TaskDraft } from '@/core/draft';
+import type { Rating } from '@/core/model';
+
+const QUESTIONS = [
+  { field: 'ease', name: 'Easy?', meaning: 'It takes little effort.' },
+  { field: 'motivation', name: 'Motivating?', meaning: 'You feel like doing it.' },
+] as const;
+
+export type RatingQuestionsProps = {
+  rating: Pick<TaskDraft, keyof Rating>;
+  onChange: (answer: Partial<Rating>) => void;
+  problems?: DraftProblems;
+  firstQuestion?: Ref<View>;
+};
+
+export function RatingQuestions({
+  rating,
+  onChange,
+  problems,
+  firstQuestion,
+}: RatingQuestionsProps): ReactElement {
+  return (
+    <>
+      {QUESTIONS.map(({ field, name, meaning }, index) => (
+        <View key={field} style={styles.question}>
+          <View style={styles.wording}>
+            <Text strong>{name}</Text>
+            {problems?.[field] ? (
+              <Problem message={problems[field]} />
+            ) : (
+              <Text size="small" tone="muted">
+                {meaning}
+              </Text>
+            )}
+          </View>
+          <ThreeWayChoice
+            ref={index === 0 ? firstQuestion : undefined}
+            label={name}
+            testID={field}
+            value={rating[field]}
+            onChange={(answer) => onChange({ [field]: answer })}
+          />
+        </View>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { gap: SPACE.sm },
+  wording: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+});

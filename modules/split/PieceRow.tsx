@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RoundButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Problem } from '@/components/ui/Problem';
+import { SheetField } from '@/components/ui/SheetField';
+import { Text } from '@/components/ui/Text';
+import { ANSWER_WORDS } from '@/components/ui/ThreeWayChoice';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACE } from '@/constants/metrics';
+import type { RatedTitle } from '@/core/model';
+import { resistanceOf } from '@/core/rating';
+import { RatingQuestions } from '@/modules/rating/RatingQuestions';
+import { ResistanceDots } from '@/modules/rating/ResistanceDots';
+
+const PROMPTS = ['What could you do in five minutes?', 'What comes right after that?'];
+
+export type PieceRowProps = {
+  piece: RatedTitle;
+  position: number;
+  problem: string | null;
+  autoFocus: boolean;
+  rating: boolean;
+  onToggleRating: () => void;
+  onChange: (fields: Partial<RatedTitle>) => void;
+  onRemove?: () => void;
+};
+
+export function PieceRow({
+  piece,
+  position,
+  problem,
+  autoFocus,
+  rating,
+  onToggleRating,
+  onChange,
+  onRemove,
+}: PieceRowProps): ReactElement {
+  const answers = `Easy: ${ANSWER_WORDS[piece.ease]} · Motivating: ${ANSWER_WORDS[piece.motivation]}`;
+  return (
+    <View>
+      <View style={styles.line}>
+        <SheetField
+          testID="piece-field"
+          aria-label={`Piece ${position}`}
+          placeholder={PROMPTS[position - 1] ?? 'And then?'}
+          autoFocus={autoFocus}
+          value={piece.title}
+          onChangeText={(title) => onChange({ title })}
+          style={styles.fill}
+        />
+        {onRemove && <RoundButton label={`Remove piece ${position}`} icon="x" onPress={onRemove} />}
+      </View>
+      <Problem message={problem} />
+      <Touchable
+        aria-label={`Rate piece ${position}. ${answers}`}
+        aria-expanded={rating}
+        onPress={onToggleRating}
+        style={[styles.line, styles.summary]}
+      >
+        <ResistanceDots small resistance={resistanceOf(piece)} />
+        <Text size="small" tone="muted" style={styles.fill}>
+          {answers}
+        </Text>
+        <Icon name={rating ? 'chevron-up' : 'chevron-down'} size={18} />
+      </Touchable>
+      {rating && (
+        <View style={styles.questions}>
+          <RatingQuestions rating={piece} onChange={onChange} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  fill: { flex: 1 },
+  summary: { paddingHorizontal: SPACE.md },
+  questions: { gap: SPACE.md, paddingBottom: SPACE.lg },
+});

@@ -1,0 +1,53 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      /* The page colours repeat constants/palette.ts, for the moment before the app draws. */
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #fafafa;
+        --focus: #4f46e5;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #121215;
+          --focus: #818cf8;
+        }
+      }
+      #root {
+        display: flex;
+      }
+      textarea {
+        field-sizing: content;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus);
+        outline-offset: 2px;
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline-offset: -2px;
+      }
+      [tabindex='-1']:not([role='radio']):focus-visible {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Single Task Focus needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,22 @@
+import type { Completion, Task } from '@/core/model';
+import { DEFAULT_SETTINGS } from '@/core/settings';
+import type { Settings } from '@/core/settings';
+
+export const REFUSED_ALL: Settings = {
+  ...DEFAULT_SETTINGS,
+  adIntroSeen: true,
+  adConsent: 'generic',
+  trackingStatus: 'denied',
+};
+
+/** The keys and values of a store that is past its first launch. */
+export function storedData(records: readonly (Task | Completion)[] = []): Record<string, string> {
+  return Object.fromEntries([
+    ['schemaVersion', '1'],
+    ['settings', JSON.stringify(REFUSED_ALL)],
+    ...records.map((one) => [
+      `${'taskId' in one ? 'completion' : 'task'}:${one.id}`,
+      JSON.stringify(one),
+    ]),
+  ]);
+}
