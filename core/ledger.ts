@@ -1,7 +1,11 @@
+import { oldestFirst } from './arc';
 import { fullTask } from './model';
 import type { Change, Completion, Entry, LocalDate, Session, Task } from './model';
 
-/** All records, indexed so that no action has to look at finished tasks. */
+/**
+ * All records, indexed so that no action has to look at finished tasks. The maps change in place,
+ * so a component passes the whole ledger to a function here: memoizing on a map would go stale.
+ */
 export type Ledger = {
   entries: Map<string, Entry>;
   /** Pending and postponed tasks. */
@@ -23,6 +27,10 @@ export function emptyLedger(): Ledger {
 
 export function completionsOn(ledger: Ledger, date: LocalDate): Completion[] {
   return ledger.completionsByDate.get(date) ?? [];
+}
+
+export function openNewestFirst(ledger: Ledger): Task[] {
+  return [...ledger.open.values()].sort((a, b) => oldestFirst(b, a));
 }
 
 function replaceCompletion(ledger: Ledger, old: Completion | null, next: Completion | null): void {

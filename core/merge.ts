@@ -38,8 +38,7 @@ function firstCompletion(ours: Completion | null, theirs: Completion | null): Co
     ours.points - theirs.points ||
     ours.resistance - theirs.resistance ||
     ours.comboAtFinish - theirs.comboAtFinish ||
-    compareText(theirs.localDate, ours.localDate) ||
-    compareText(theirs.id, ours.id);
+    compareText(theirs.localDate, ours.localDate);
   return order < 0 ? theirs : ours;
 }
 

@@ -3,7 +3,7 @@ import { delimiter, join } from 'node:path';
 
 const onPath = (process.env.PATH ?? '')
   .split(delimiter)
-  .map((folder) => join(folder, 'chromium'))
+  .map((folder: string) => join(folder, 'chromium'))
   .find(existsSync);
 
 /** The browser in CHROMIUM, or `chromium` on the PATH, or else Playwright's own. */

@@ -38,8 +38,8 @@ export function compacted(entry: Entry, cutoffs: Cutoffs): Entry {
   return task.updatedAt < cutoff ? taskEntry(markerOf(task, task.status)) : entry;
 }
 
-/** doneAt in ms, localDate, resistance, points, combo, and the id where it is not the task's. */
-const completionRow = tuple([number(), string(), number(), number(), number(), nullable(string())]);
+/** doneAt in ms, localDate, resistance, points, combo. Its id is the task's. */
+const completionRow = tuple([number(), string(), number(), number(), number()]);
 const rowsSchema = array(tuple([string(), unknown(), nullable(completionRow)]));
 const entrySchema = object({
   id: string(),
@@ -47,9 +47,8 @@ const entrySchema = object({
   completion: nullable(completionSchema),
 });
 
-function rowOf({ id, taskId, doneAt, ...one }: Completion): unknown[] {
-  const ownId = id === taskId ? null : id;
-  return [Date.parse(doneAt), one.localDate, one.resistance, one.points, one.comboAtFinish, ownId];
+function rowOf({ doneAt, localDate, resistance, points, comboAtFinish }: Completion): unknown[] {
+  return [Date.parse(doneAt), localDate, resistance, points, comboAtFinish];
 }
 
 export function pack(entries: readonly Entry[]): string {
@@ -66,13 +65,13 @@ export function unpack(text: string): Entry[] {
   const rows: unknown = JSON.parse(strFromU8(inflateSync(strToU8(atob(text), true))));
   return parse(rowsSchema, rows).map(([id, task, row]) => {
     if (!row) return parse(entrySchema, { id, task, completion: null });
-    const [time, localDate, resistance, points, comboAtFinish, ownId] = row;
+    const [time, localDate, resistance, points, comboAtFinish] = row;
     const doneAt = timestampOf(time);
     const figures = { doneAt, localDate, resistance, points, comboAtFinish };
     return parse(entrySchema, {
       id,
       task,
-      completion: { id: ownId ?? id, taskId: id, ...figures },
+      completion: { id, taskId: id, ...figures },
     });
   });
 }

@@ -1,0 +1,33 @@
+import type { Clock } from './clock';
+
+export type ManualClock = Clock & {
+  /** Moves time on, running each timer and the promises that it settles. */
+  advance(milliseconds: number): Promise<void>;
+};
+
+const settle = (): Promise<void> => new Promise((resolve) => setImmediate(() => resolve()));
+
+export function createManualClock(start: number): ManualClock {
+  const timers = new Set<{ due: number; run: () => void }>();
+  let time = start;
+  return {
+    now: () => time,
+    after(milliseconds, run) {
+      const timer = { due: time + milliseconds, run };
+      timers.add(timer);
+      return () => void timers.delete(timer);
+    },
+    async advance(milliseconds) {
+      const end = time + milliseconds;
+      for (;;) {
+        await settle();
+        const [next] = [...timers].sort((a, b) => a.due - b.due);
+        if (!next || next.due > end) break;
+        timers.delete(next);
+        time = next.due;
+        next.run();
+      }
+      time = end;
+    },
+  };
+}

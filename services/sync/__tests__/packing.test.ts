@@ -1,0 +1,32 @@
+import { finished, MORNING, pendingTask, R } from '@/testing/builders';
+
+import { bucketOf, pack, unpack } from '../icloud/packing';
+
+const [task, completion] = finished(
+  pendingTask('a', R[3], MORNING, '买菜 "café" 👨‍👩‍👧'),
+  MORNING,
+  'a',
+);
+const entries = [
+  { id: 'a', task, completion },
+  { id: 'b', task: null, completion: { ...completion, id: 'b', taskId: 'b' } },
+  {
+    id: 'c',
+    task: { id: 'c', purged: true, status: 'deleted', updatedAt: task.updatedAt },
+    completion: null,
+  },
+];
+
+test('a bucket comes back as it was packed, and is plain ASCII', () => {
+  expect(pack(entries)).toMatch(/^[\w+/=]+$/);
+  expect(unpack(pack(entries))).toEqual(entries);
+});
+
+test('a version 1 bucket still opens, and ids keep their buckets', () => {
+  expect(
+    unpack(
+      'jZC9SgQxEMdf5Zg6J9kNeMt1YnW9Nu5tETejBGISkokIcuALiNgLlnqdrbVvIhaWPoJze+DZ3UJg/pP5zWfbggZxC9bAfKOALDlk/fX+9v3wNFlCry8+1kuY/Dw/vn7e3bNZb80L06gzw7WAq0D2WpMNfnATZptJ+56jSgBLKpmrmuCR06JO6GnBPX1xTkCfUBOaI2KklvXhVKpp1ZxUai4lvwMp5RmnlWjGYJsm+5gYMkXmjkPxjMrdjzn1ZN3CG7zZjrcSbTWbqUY1DSdLRnd1QSihpKi6TrRwDmJYZyTe/92dFcSSLpEdSgX/Hwwd8spjl18NE3TdLw==',
+    ),
+  ).toEqual(entries);
+  expect(['a', '0b7c1f0e-52a4-4d0b-9a55-3f1f6c2d8e41'].map(bucketOf)).toEqual([97, 40]);
+});

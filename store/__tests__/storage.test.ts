@@ -1,0 +1,210 @@
+import { createManualClock } from '@/services/clock/manualClock';
+import { DAY, finished, HOUR, MINUTE, MORNING, pendingTask, R } from '@/testing/builders';
+import { Device } from '@/testing/Device';
+import { sampleRecords } from '@/testing/sampleRecords';
+import { storedData } from '@/testing/storedData';
+
+import version1 from './fixtures/version1.json';
+
+const tasks = [1, 3, 5].map((r) => pendingTask(`r${r}`, R[r], MORNING - DAY + r));
+let clock;
+beforeEach(() => {
+  clock = createManualClock(MORNING);
+});
+const launch = (stored = storedData(tasks)) => new Device(clock, { stored }).open();
+const saved = () => clock.advance(0);
+
+test('a restart shows the same card, points and combo', async () => {
+  const device = await launch();
+  device.finish();
+  device.actions.postpone(device.card);
+  await saved();
+  const { day, combo } = device.state;
+  expect((await device.restart()).state).toMatchObject({
+    combo,
+    day: JSON.parse(JSON.stringify(day)),
+  });
+});
+
+test('the sample of a version 1 store opens whole', async () => {
+  clock = createManualClock(Date.parse('2027-01-06T15:20:00Z'));
+  const stored = Object.fromEntries(
+    Object.entries(version1).map(([key, value]) => [key, JSON.stringify(value)]),
+  );
+  const { state, tasks: opened, card } = await launch(stored);
+  expect(state.damagedKeys).toEqual([]);
+  expect(opened.map(({ title, status }) => `${title}: ${status}`).sort()).toEqual([
+    'Call the bank: deleted',
+    'File the tax return: split',
+    'Fill in the form: pending',
+    'Find the receipts: postponed',
+    'Water the plants 🌱: done',
+  ]);
+  expect(state.ledger.entries.size).toBe(6);
+  expect(state).toMatchObject({
+    combo: 1,
+    ledger: { totalPoints: 10 },
+    settings: { adConsent: 'generic' },
+  });
+  expect(card).toMatchObject({ phase: 'Alternate', task: { title: 'Fill in the form' } });
+});
+
+describe('a damaged value', () => {
+  test.each(['{"id":"r3","tit', '', 'null', '[]', JSON.stringify({ ...tasks[1], ease: 7 })])(
+    '%j leaves the others open and stays as it is',
+    async (value) => {
+      const device = await launch({ ...storedData(tasks), 'task:r3': value });
+      expect(device.state.damagedKeys).toEqual(['task:r3']);
+      device.finish();
+      device.finish();
+      await saved();
+      expect(device.state.ledger.totalPoints).toBe(65);
+      expect(device.storage.values.get('task:r3')).toBe(value);
+    },
+  );
+
+  test('is copied aside before its key is used again', async () => {
+    const device = await launch({ ...storedData(tasks), settings: '{"adIntro' });
+    device.actions.acknowledgeDamage();
+    await saved();
+    const copies = [...device.storage.values].filter(([key]) => key.startsWith('damaged:settings'));
+    expect(copies.map(([, value]) => value)).toEqual(['{"adIntro']);
+  });
+
+  test('in a completion costs neither the task nor its points', async () => {
+    const [task] = finished(tasks[1], MORNING - HOUR);
+    const { state } = await launch({ ...storedData([task]), 'completion:c-r3': '{"id' });
+    expect(state).toMatchObject({ day: { card: null }, ledger: { totalPoints: 30 } });
+  });
+});
+
+test.each([
+  ['the next change', (device) => device.add('Later')],
+  ['coming to the foreground', (device) => device.actions.enterForeground()],
+])('full storage is reported, and %s saves everything', async (_, retry) => {
+  const device = await launch();
+  device.storage.writesLeft = 0;
+  device.finish();
+  device.add('While full');
+  await saved();
+  expect(device.state).toMatchObject({
+    writeFailure: 'The disk is full.',
+    ledger: { totalPoints: 10 },
+  });
+
+  device.storage.writesLeft = Infinity;
+  retry(device);
+  await saved();
+  expect(device.state.writeFailure).toBeNull();
+  await device.restart();
+  expect(device.state.ledger.totalPoints).toBe(10);
+  expect(device.tasks.map(({ title }) => title)).toContain('While full');
+});
+
+test('a task added during a slow load survives with the stored ones', async () => {
+  const device = new Device(clock, { stored: storedData(tasks) });
+  const { keys } = device.storage;
+  device.storage.keys = () =>
+    keys().then((found) => new Promise((done) => clock.after(3000, () => done(found))));
+  void device.open();
+  await clock.advance(1000);
+  expect(device.state.launch.phase).toBe('loading');
+  device.add('Early');
+  await clock.advance(3000);
+  expect(device.tasks).toHaveLength(4);
+  expect((await device.restart()).tasks).toHaveLength(4);
+});
+
+test.each([0, 1, 2, 3])(
+  'killed after %i of the writes of a Done, task and points agree',
+  async (writes) => {
+    const device = await launch();
+    device.storage.writesLeft = writes;
+    device.finish();
+    await saved();
+    const { ledger, day } = (await device.restart()).state;
+    expect([ledger.entries.get('r1').task.status, day.session.points]).toEqual(
+      writes === 0 ? ['pending', 0] : ['done', 10],
+    );
+  },
+);
+
+test.each([0, 1, 2])(
+  'killed after %i of the writes of a Split, the parent is still there',
+  async (writes) => {
+    const device = await launch();
+    device.storage.writesLeft = writes;
+    device.actions.split(
+      device.card,
+      ['a', 'b'].map((title) => ({ title, ...R[1] })),
+    );
+    await saved();
+    expect((await device.restart()).state.ledger.open.has('r1')).toBe(true);
+  },
+);
+
+test('a newer store is refused and nothing is written', async () => {
+  const stored = { ...storedData(tasks), schemaVersion: '2' };
+  const device = await launch(stored);
+  device.add('Ignored');
+  device.actions.enterForeground();
+  await clock.advance(MINUTE);
+  expect(device.state.launch.phase).toBe('tooNew');
+  expect(Object.fromEntries(device.storage.values)).toEqual(stored);
+});
+
+test('storage that cannot be read says why, and can be tried again', async () => {
+  const device = new Device(clock, { stored: storedData(tasks) });
+  jest.spyOn(device.storage, 'keys').mockRejectedValueOnce(new Error('Locked'));
+  expect((await device.open()).state.launch).toEqual({ phase: 'unreadable', cause: 'Locked' });
+  expect((await device.open()).tasks).toHaveLength(3);
+});
+
+test('a purge that was cut short is completed at the next launch', async () => {
+  const marker = {
+    id: 'r1',
+    purged: true,
+    status: 'deleted',
+    updatedAt: new Date(MORNING).toISOString(),
+  };
+  const device = await launch({ ...storedData(tasks), 'purged:r1': JSON.stringify(marker) });
+  await saved();
+  expect(device.storage.values.has('task:r1')).toBe(false);
+});
+
+test('the writes of an action do not grow with the store', async () => {
+  async function writesOfDone(size) {
+    const device = await launch(storedData(sampleRecords(size, MORNING, 1)));
+    const write = jest.spyOn(device.storage, 'write');
+    device.finish();
+    await clock.advance(MINUTE);
+    return write.mock.calls.map(([pairs]) => pairs.length);
+  }
+  expect(await writesOfDone({ open: 5, done: 0 })).toEqual([3]);
+  expect(await writesOfDone({ open: 500, done: 500 })).toEqual([3]);
+});
+
+test('the combo stops showing once its window has passed', async () => {
+  const device = await launch();
+  device.finish();
+  await clock.advance(30 * MINUTE);
+  expect(device.state.combo).toBe(1);
+  await clock.advance(1000);
+  expect(device.state.combo).toBe(0);
+});
+
+test('the card holds over midnight until the app is in view again', async () => {
+  const device = await launch();
+  device.finish();
+  await clock.advance(14 * HOUR + 50 * MINUTE);
+  device.actions.postpone(device.card);
+  const { card } = device;
+  await clock.advance(8 * HOUR);
+  expect(device.card).toBe(card);
+  device.actions.enterForeground();
+  expect(device.state.day).toMatchObject({
+    card: { phase: 'Start' },
+    session: { points: 0 },
+    postponedCount: 0,
+  });
+});

@@ -1,0 +1,156 @@
+import { DAY, HOUR, MINUTE, R } from '@/testing/builders';
+import { HOUSEHOLDS, memoryHousehold, settle } from '@/testing/households';
+
+const titles = (device) => device.tasks.map(({ title }) => title).sort();
+const rename = (device, title) => device.actions.edit(device.card.task.id, { title, ...R[3] });
+
+describe.each(Object.keys(HOUSEHOLDS))('through the %s store', (kind) => {
+  let home, a, b;
+
+  /** Both devices hold one resistance 3 task. */
+  async function shareOneTask(skewOfB = 0) {
+    home = HOUSEHOLDS[kind]();
+    a = await home.join({ name: 'a' });
+    b = await home.join({ name: 'b', skew: skewOfB });
+    a.add('Shared');
+    await settle(home);
+  }
+  beforeEach(() => shareOneTask());
+
+  test('check 11: offline work reaches the other device by itself, across a restart', async () => {
+    a.setReach('offline');
+    a.add('On the plane', R[5]);
+    a.finish();
+    await settle(home);
+    await a.restart();
+    await settle(home);
+    expect(titles(b)).toEqual(['Shared']);
+
+    a.setReach('online');
+    await settle(home);
+    expect(b.card).toMatchObject({ phase: 'Big one', task: { title: 'On the plane' } });
+    expect(b.state.day.session).toMatchObject({ points: 30, combo: 1 });
+    expect(a.state.sync).toEqual({ state: 'handedOver' });
+    expect(b.state.settings.lastHeardAt).toBeDefined();
+  });
+
+  test('an edit that arrives late is pulled, though it is older than the last pull', async () => {
+    b.setReach('offline');
+    rename(b, 'Edited at 10:00');
+    await home.pass(5 * MINUTE);
+    a.add('Pulled at 10:05');
+    await home.pass(5 * MINUTE);
+    b.setReach('online');
+    await settle(home);
+    expect(titles(a)).toEqual(['Edited at 10:00', 'Pulled at 10:05']);
+  });
+
+  test('a rename from a slow clock wins on both', async () => {
+    await shareOneTask(-HOUR);
+    rename(b, 'Renamed');
+    await settle(home);
+    expect([titles(a), titles(b)]).toEqual([['Renamed'], ['Renamed']]);
+  });
+
+  test('a task finished on both is scored once', async () => {
+    b.setReach('offline');
+    a.finish();
+    await home.pass(MINUTE);
+    b.finish();
+    b.setReach('online');
+    await settle(home);
+    for (const { state, storage } of [a, b]) {
+      expect(state.day.session).toMatchObject({ completedCount: 1, points: 30 });
+      expect([...storage.values.keys()].filter((key) => /^completion/.test(key))).toHaveLength(1);
+    }
+  });
+
+  test.each([
+    ['rename', () => rename(b, 'Later')],
+    ['delete', () => b.actions.remove(b.card.task.id)],
+  ])('a finished task stays done after a later %s', async (_, edit) => {
+    b.setReach('offline');
+    a.finish();
+    await home.pass(MINUTE);
+    edit();
+    b.setReach('online');
+    await settle(home);
+    expect([...a.tasks, ...b.tasks].map(({ status }) => status)).toEqual(['done', 'done']);
+  });
+
+  test('a purged task stays deleted when a device returns on day 40', async () => {
+    b.setReach('absent');
+    a.actions.remove(a.card.task.id);
+    b.add('New on B');
+    await home.pass(31 * DAY);
+    await a.restart();
+    await home.pass(9 * DAY);
+    expect([...a.storage.values.values()].join()).not.toContain('Shared');
+
+    b.setReach('online');
+    await b.restart();
+    await settle(home);
+    expect([titles(a), titles(b)]).toEqual([['New on B'], ['New on B']]);
+  });
+
+  test('after Done and Undo the other device has the task pending and no points', async () => {
+    a.actions.finish(a.card);
+    a.actions.enterForeground();
+    await home.pass(5000);
+    a.actions.undo();
+    await settle(home);
+    expect(b.card.task.status).toBe('pending');
+    expect(b.state.ledger.totalPoints).toBe(0);
+  });
+
+  test('leaving the app ends the Undo offer and sends the Done', async () => {
+    a.actions.finish(a.card);
+    a.actions.enterBackground();
+    await home.pass(400);
+    await home.pass(1000);
+    expect(b.state.ledger.totalPoints).toBe(30);
+  });
+
+  test('a postponed task that returns overwrites nothing', async () => {
+    a.actions.postpone(a.card);
+    a.actions.dismissFeedback();
+    await settle(home);
+    a.setReach('absent');
+    b.actions.bringBack();
+    rename(b, 'Renamed');
+    await home.pass(DAY);
+    a.setReach('online');
+    a.actions.enterForeground();
+    await settle(home);
+    expect(titles(a)).toEqual(['Renamed']);
+  });
+
+  test('a month without the cloud is pushed when it appears', async () => {
+    a.setReach('absent');
+    const { lastSyncAt } = a.state.settings;
+    for (let day = 0; day < 30; day += 1) {
+      a.add(`Day ${day}`);
+      await home.pass(DAY);
+      await a.restart();
+    }
+    await settle(home);
+    expect(a.state).toMatchObject({
+      sync: { state: 'off', reason: 'absent' },
+      settings: { lastSyncAt },
+    });
+    a.setReach('online');
+    a.actions.enterForeground();
+    await settle(home);
+    expect(b.tasks).toHaveLength(31);
+  });
+});
+
+test('a failing cloud is reported as waiting and tried less and less often', async () => {
+  const home = memoryHousehold();
+  const device = await home.join({});
+  device.setReach('offline');
+  const timers = jest.spyOn(home.clock, 'after');
+  await home.pass(3 * MINUTE);
+  expect(device.state.sync).toEqual({ state: 'waiting', cause: 'The cloud cannot be reached.' });
+  expect(timers.mock.calls.map(([delay]) => delay / 1000)).toEqual([2, 4, 8, 16, 32, 60, 60]);
+});

@@ -1,0 +1,106 @@
+import type { Card } from '@/core/day';
+import { fullTask } from '@/core/model';
+import type { Rating, Task } from '@/core/model';
+import { createBundledAds } from '@/services/ads/bundledAds';
+import type { Clock } from '@/services/clock/clock';
+import { createMemoryStorage } from '@/services/storage/memoryStorage';
+import type { MemoryStorage } from '@/services/storage/memoryStorage';
+import { createMemoryCloud } from '@/services/sync/memoryCloud';
+import type { CloudLink, SyncStore } from '@/services/sync/types';
+import { createAppStore } from '@/store/createAppStore';
+import type { Actions, AppStore } from '@/store/createAppStore';
+import type { AppState } from '@/store/state';
+
+import { R } from './builders';
+import { seededRandom } from './random';
+
+export type DeviceOptions = {
+  name?: string;
+  stored?: Record<string, string>;
+  /** How far this device's clock is ahead. */
+  skew?: number;
+  openCloud?: (link: CloudLink, clock: Clock, newId: () => string) => SyncStore;
+};
+
+/** The real store on in-memory services, with storage that outlives a restart. */
+export class Device {
+  storage: MemoryStorage;
+  private store: AppStore;
+  private readonly newId: () => string;
+  private run = 0;
+
+  constructor(
+    private readonly world: Clock,
+    private readonly options: DeviceOptions = {},
+  ) {
+    this.newId = seededRandom(options.name ?? 'device').id;
+    this.storage = createMemoryStorage(new Map(Object.entries(options.stored ?? {})));
+    this.store = this.buildStore();
+  }
+
+  get state(): AppState {
+    return this.store.state.getState();
+  }
+
+  get actions(): Actions {
+    return this.store.actions;
+  }
+
+  get card(): Card {
+    const { card } = this.state.day;
+    if (!card) throw new Error('There is no card.');
+    return card;
+  }
+
+  get tasks(): Task[] {
+    return [...this.state.ledger.entries.values()].flatMap((entry) => fullTask(entry) ?? []);
+  }
+
+  async open(): Promise<this> {
+    await this.actions.open();
+    return this;
+  }
+
+  /** The app dies at once: its timers stop and its writes reach nothing. */
+  kill(): void {
+    this.run += 1;
+    this.storage.writesLeft = 0;
+    this.storage = createMemoryStorage(this.storage.values);
+  }
+
+  restart(): Promise<this> {
+    this.kill();
+    this.store = this.buildStore();
+    return this.open();
+  }
+
+  add(title: string, rating: Rating = R[3]): void {
+    this.actions.add({ title, ...rating });
+  }
+
+  /** Done, with the offer to undo run out. */
+  finish(): void {
+    this.actions.finish(this.card);
+    this.actions.dismissFeedback();
+  }
+
+  private buildStore(): AppStore {
+    const { run, world, newId } = this;
+    const { skew = 0, openCloud } = this.options;
+    const clock: Clock = {
+      now: () => world.now() + skew,
+      after: (delay, action) => world.after(delay, () => run === this.run && action()),
+    };
+    return createAppStore({
+      clock,
+      newId,
+      storage: this.storage,
+      openCloud: (link) =>
+        openCloud?.(link, clock, newId) ??
+        createMemoryCloud(clock).connect({ absent: true, failing: false, delay: 0 }),
+      openAds: createBundledAds,
+      share: () => Promise.resolve(),
+      tap: () => Promise.resolve(),
+    });
+  }
+}

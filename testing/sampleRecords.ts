@@ -1,0 +1,27 @@
+import type { Completion, Task } from '@/core/model';
+
+import { ALL_RATINGS, DAY, finished, MINUTE, pendingTask } from './builders';
+import { seededRandom } from './random';
+
+export type SampleSize = { open: number; done: number };
+
+const DONE_A_DAY = 10;
+
+/** Random tasks. The finished ones reach back from yesterday, ten to a day. */
+export function sampleRecords(
+  { open, done }: SampleSize,
+  now: number,
+  seed: number,
+): (Task | Completion)[] {
+  const random = seededRandom(seed);
+  const task = (createdAt: number): Task =>
+    pendingTask(random.id(), random.oneOf(ALL_RATINGS), createdAt, random.title());
+  const history = Array.from({ length: done }, (_, index) => {
+    const doneAt = now - DAY - Math.floor((index * DAY) / DONE_A_DAY) - random.below(60 * MINUTE);
+    return finished(task(doneAt - random.below(7 * DAY)), doneAt, random.id());
+  });
+  return [
+    ...history.flat(),
+    ...Array.from({ length: open }, () => task(now - random.below(30 * DAY))),
+  ];
+}
