@@ -10,6 +10,8 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // These presets would pick uuid's ES module build, which Jest cannot load.
+  moduleNameMapper: { ...shared.moduleNameMapper, '^uuid$': require.resolve('uuid') },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['<rootDir>/app/__tests__/support/nativeMocks.js'],
   testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],

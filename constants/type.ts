@@ -1,6 +1,6 @@
 import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 import type { TextStyle } from 'react-native';
 
 export const FONT_FILES = { Outfit_400Regular, Outfit_600SemiBold };
@@ -14,6 +14,11 @@ function face(family: keyof typeof FONT_FILES): TextStyle {
 /** Browsers apply the user's text size to rem only, which React Native's types do not allow. */
 function scalable(points: number): number {
   return onWeb ? (`${points / 16}rem` as unknown as number) : points;
+}
+
+/** A length that grows with the user's text size. */
+export function textLength(points: number): number {
+  return onWeb ? scalable(points) : points * PixelRatio.getFontScale();
 }
 
 function size(fontSize: number, lineHeight: number): TextStyle {

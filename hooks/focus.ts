@@ -1,19 +1,22 @@
 import { useEffect } from 'react';
 import type { RefObject } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
-import type { View } from 'react-native';
+import type { HostInstance, View } from 'react-native';
 
 import { TRANSITION_MS } from '@/constants/metrics';
 
-let lastPressed: RefObject<View | null> | undefined;
+type Control = RefObject<HostInstance | null>;
+
+let lastPressed: Control | undefined;
 
 /** A phone cannot say where the screen reader is, so controls report their own presses. */
-export function notePress(control: RefObject<View | null>): void {
+export function notePress(control: Control): void {
   lastPressed = control;
 }
 
 /** Waits for the sheet to stop moving, since screen readers skip views that are off screen. */
-export function moveFocusTo(target: RefObject<View | null>): void {
+export function moveFocusTo(target: Control): void {
+  Keyboard.dismiss();
   setTimeout(() => {
     if (target.current) AccessibilityInfo.sendAccessibilityEvent(target.current, 'focus');
   }, TRANSITION_MS);
@@ -30,7 +33,6 @@ export function useDialogFocus(_: RefObject<View | null>, open: boolean, close: 
     });
     return () => {
       back.remove();
-      Keyboard.dismiss();
       if (opener) moveFocusTo(opener);
     };
   }, [open, close]);

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BUTTON_HEIGHT, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/metrics';
+import { textLength } from '@/constants/type';
 import { paletteStyles } from '@/hooks/usePalette';
 
 import { Icon } from './Icon';
@@ -65,7 +66,7 @@ const useStyles = paletteStyles((palette) => ({
   primary: { backgroundColor: palette.accentFill },
   plain: { backgroundColor: palette.raised, borderWidth: 1, borderColor: palette.border },
   danger: { backgroundColor: palette.dangerFill },
-  grow: { flexGrow: 1, flexShrink: 1, minWidth: '28%' },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(88), paddingHorizontal: SPACE.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   round: {
     width: TOUCH_TARGET,

@@ -2,6 +2,7 @@ import type { KeyboardEvent, ReactElement, Ref } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/metrics';
+import { textLength } from '@/constants/type';
 import type { Answer } from '@/core/model';
 import { paletteStyles } from '@/hooks/usePalette';
 
@@ -95,7 +96,7 @@ const useStyles = paletteStyles((palette) => ({
   },
   segment: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: textLength(68),
     paddingHorizontal: SPACE.xs,
     justifyContent: 'center',
     borderRadius: RADIUS.bar - 3,

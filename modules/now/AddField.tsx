@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useFieldProps } from '@/components/ui/useFieldProps';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/metrics';
 import { BLANK_DRAFT } from '@/core/draft';
+import { notePress } from '@/hooks/focus';
 import { LIVE_REGION, useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useAppState } from '@/hooks/useAppStore';
 import { paletteStyles } from '@/hooks/usePalette';
@@ -34,8 +35,8 @@ export function AddField({ onFocusChange }: AddFieldProps): ReactElement {
   }, [added]);
 
   function rate(): void {
+    notePress(input);
     openSheet({ kind: 'add' });
-    input.current?.blur();
   }
 
   return (

@@ -13,7 +13,7 @@ import { useActions } from '@/hooks/useAppStore';
 
 function messageFor({ session, postponedCount }: Day): MessageProps {
   if (postponedCount > 0) {
-    const detail = `${counted(postponedCount, 'task')} can wait until tomorrow, or come back now.`;
+    const detail = `${counted(postponedCount, 'task')} can wait until tomorrow.`;
     return { icon: 'coffee', title: 'Only postponed tasks left', detail };
   }
   const title = 'Nothing to do. Add a task.';
@@ -24,7 +24,7 @@ function messageFor({ session, postponedCount }: Day): MessageProps {
       detail: 'Answer two questions about each one. The order is taken care of.',
     };
   }
-  const detail = `Today you finished ${counted(session.completedCount, 'task')} and earned ${session.points} points.`;
+  const detail = `${counted(session.completedCount, 'task')} done today, for ${session.points} points.`;
   return { icon: 'sun', title, detail };
 }
 

@@ -7,6 +7,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/constants/metrics';
+import { textLength } from '@/constants/type';
 import type { Phase } from '@/core/arc';
 import type { Card } from '@/core/day';
 import { weightOf } from '@/core/rating';
@@ -60,7 +61,7 @@ export function TaskCard({ card: { task, phase, reason }, onEdit }: TaskCardProp
           </View>
         </Touchable>
       </View>
-      <Text size="small" tone="muted" centered testID="card-reason">
+      <Text size="small" tone="muted" centered testID="card-reason" style={!short && styles.reason}>
         {reason}
       </Text>
     </Panel>
@@ -82,10 +83,12 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: palette.accentWash,
   },
   middle: { flexGrow: 1, justifyContent: 'center' },
+  // Room for two lines keeps the title still from card to card.
+  reason: { minHeight: textLength(40) },
   halo: {
     position: 'absolute',
     alignSelf: 'center',
-    height: '100%',
+    height: '94%',
     maxHeight: HALO,
     aspectRatio: 1,
     borderRadius: HALO / 2,

@@ -60,7 +60,7 @@ export function PieceRow({
         style={[styles.line, styles.summary]}
       >
         <ResistanceDots small resistance={resistanceOf(piece)} />
-        <Text size="small" tone="muted" style={styles.fill}>
+        <Text size="caption" tone="muted" style={styles.fill}>
           {answers}
         </Text>
         <Icon name={rating ? 'chevron-up' : 'chevron-down'} size={18} />

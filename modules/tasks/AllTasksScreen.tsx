@@ -5,8 +5,8 @@ import { Message } from '@/components/ui/Message';
 import { ScreenHeader } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/metrics';
 import { SCREEN_TITLES } from '@/constants/routes';
-import { oldestFirst } from '@/core/arc';
 import { isResting } from '@/core/day';
+import { openNewestFirst } from '@/core/ledger';
 import { useAppState } from '@/hooks/useAppStore';
 
 import { TaskRow } from './TaskRow';
@@ -14,7 +14,7 @@ import { TaskRow } from './TaskRow';
 export function AllTasksScreen(): ReactElement {
   const ledger = useAppState((state) => state.ledger);
   const session = useAppState(({ day }) => day.session);
-  const tasks = [...ledger.open.values()].sort((a, b) => oldestFirst(b, a));
+  const tasks = openNewestFirst(ledger);
   return (
     <FlatList
       data={tasks}

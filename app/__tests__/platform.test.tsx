@@ -1,0 +1,137 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { written } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { BackHandler, Linking } from 'react-native';
+
+import { createFixedAds } from '@/services/ads/fixedAds';
+import { createICloudStore } from '@/services/sync/icloud/icloudStore';
+import { FakeICloud } from '@/testing/FakeICloud';
+
+import { deviceServices } from '../deviceServices';
+import { expectCard, launch, pass, press, restart, seed } from './support/phone';
+
+test('check 1: the explanation and both questions come in order, and resume after a restart', async () => {
+  await launch();
+  await press('Continue');
+  await restart();
+  await press('No, keep ads generic');
+  await restart();
+  await press('No, do not track');
+  expect(screen.getByText('Nothing to do. Add a task.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['generic', 'denied', false],
+  ['personalized', 'denied', false],
+  ['generic', 'granted', false],
+  ['unknown', 'undetermined', false],
+  ['personalized', 'restricted', false],
+  ['personalized', 'granted', true],
+])(
+  'check 10: with %s ads and %s tracking, personalized is %s',
+  async (adConsent, trackingStatus, personalized) => {
+    const ads = createFixedAds({ adConsent, trackingStatus }, 'loads');
+    await seed(1, 3);
+    await launch({ openAds: () => ads });
+    await press('Done');
+    await press('History', 'tab');
+    expect(screen.queryByTestId('ad-banner')).toBeNull();
+    await press('Now', 'tab');
+    expect(ads.requests).toEqual([{ personalized }, { personalized }]);
+  },
+);
+
+test('check 9: the banner hides while the field has focus, and keeps its space', async () => {
+  await seed();
+  await launch();
+  fireEvent(screen.getByTestId('add-field'), 'focus');
+  expect(screen.queryByTestId('ad-banner')).toBeNull();
+  expect(screen.getByTestId('ad-space')).toBeOnTheScreen();
+  fireEvent(screen.getByTestId('add-field'), 'blur');
+  expect(screen.getByTestId('ad-banner')).toBeOnTheScreen();
+});
+
+test('a banner that fails gives up its space', async () => {
+  await seed();
+  await launch({
+    openAds: () => createFixedAds({ adConsent: 'generic', trackingStatus: 'denied' }, 'fails'),
+  });
+  expect(screen.queryByTestId('ad-space')).toBeNull();
+});
+
+test('Tracking permission opens the system settings', async () => {
+  jest.mocked(Linking.openSettings).mockResolvedValue();
+  await seed();
+  await launch();
+  await press('Menu');
+  await press('Privacy and ads');
+  await press('Tracking permission');
+  await press('Open system settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('Back walks back through the screens', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await seed(1);
+  await launch();
+  await press('History', 'tab');
+  await press('Export');
+  const back = () => act(() => void listen.mock.lastCall[1]());
+  back();
+  expect(screen.getByTestId('total-points')).toBeOnTheScreen();
+  back();
+  expectCard('Start', 'R1');
+});
+
+test('check 12: Export hands one file at a time to the share sheet, and says why it failed', async () => {
+  await seed(1, 3);
+  await launch();
+  await press('Done');
+  await press('History', 'tab');
+  await press('Export');
+  let fail;
+  shareAsync.mockReturnValueOnce(new Promise((_, reject) => (fail = reject)));
+  await press('Export JSON');
+  await press('Export CSV');
+
+  expect(shareAsync.mock.calls).toEqual([
+    [expect.stringMatching(/\.json$/), expect.objectContaining({ mimeType: 'application/json' })],
+  ]);
+  const file = JSON.parse(written.get(shareAsync.mock.lastCall[0]));
+  expect([file.tasks.length, file.completions.length]).toEqual([2, 1]);
+  fail(new Error('No app can take it.'));
+  await pass(0);
+  expect(screen.getByText('The file could not be shared: No app can take it.')).toBeOnTheScreen();
+});
+
+test('History claims only what is known of iCloud, and asks before using a new account', async () => {
+  const icloud = new FakeICloud(new Map());
+  const { clock, newId } = deviceServices;
+  await seed(1);
+  await launch({ openCloud: (link) => createICloudStore(icloud, link, clock, newId) });
+  await press('History', 'tab');
+  expect(screen.getByText(/^Handed to iCloud/)).toBeOnTheScreen();
+  expect(screen.getByText('Nothing heard from another device yet.')).toBeOnTheScreen();
+
+  icloud.switchTo(new Map());
+  await pass(1000);
+  expect(screen.getByText('Sync off')).toBeOnTheScreen();
+  await press('Sync with this iCloud account');
+  expect(screen.getByText(/^Handed to iCloud/)).toBeOnTheScreen();
+});
+
+test('a render error offers a way back and Export', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await seed(1);
+  const { state } = await launch();
+  const { day } = state.getState();
+  act(() => state.setState({ day: { ...day, card: { ...day.card, reason: { not: 'text' } } } }));
+  expect(screen.getByText('This screen could not be shown')).toBeOnTheScreen();
+  await press('Export JSON');
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+
+  act(() => state.setState({ day }));
+  await press('Try again');
+  expectCard('Start', 'R1');
+  logged.mockRestore();
+});

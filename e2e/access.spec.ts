@@ -1,0 +1,136 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { expect, rated, test } from './support';
+
+/** Visits every screen and sheet with both consents refused, and calls `look` on each. */
+async function tour(page, app, look) {
+  await page.goto('/');
+  for (const name of ['Continue', 'No, keep ads generic', 'No, do not track']) {
+    await expect(app.button(name)).toBeVisible();
+    await look();
+    await app.press(name);
+  }
+  await look();
+  await app.add('Water the plants', 3, 3);
+  await app.type('File the tax return');
+  await app.press('Save');
+  await look();
+  await app.rate(1, 1);
+  await look();
+  const visit = async (...names) => {
+    for (const name of names) {
+      await app.press(name);
+      await look();
+    }
+  };
+  await visit('Save', 'Done', /^Edit: File/, 'Delete', 'Keep it', 'Cancel');
+  await visit('Split', /^Rate piece 1/, 'Cancel', 'Postpone', 'Menu', 'All tasks');
+  await app.tab('History');
+  await look();
+  await visit('Export', 'Back', 'Privacy and ads', 'Tracking permission', 'Change ad choices');
+}
+
+for (const colorScheme of ['dark', 'light']) {
+  test(`check 10: every screen works, stays on its origin and passes axe in ${colorScheme}`, async ({
+    page,
+    app,
+  }) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme });
+    await tour(page, app, async () => {
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
+    });
+  });
+}
+
+const CONTROLS = 'button, input, textarea, [role=radio], [role=tab]';
+
+test('at 200% text on 320x568 every control can be reached and is 44 px', async ({ page, app }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.addInitScript(() =>
+    addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
+  );
+  await tour(page, app, async () => {
+    const faults = await page
+      .locator(CONTROLS)
+      .evaluateAll((controls) =>
+        controls
+          .filter(
+            (one) =>
+              one.offsetWidth < 44 ||
+              one.offsetHeight < 44 ||
+              one.getBoundingClientRect().right > 321,
+          )
+          .map((one) => one.outerHTML),
+      );
+    expect(faults).toEqual([]);
+  });
+});
+
+test('on a small phone both questions and Save are in view together', async ({ page, app }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open(rated(1));
+  await expect(app.button('Done')).toBeInViewport({ ratio: 1 });
+  await app.type('Write to the landlord about the boiler and the window');
+  for (const part of [
+    page.getByTestId('ease-3'),
+    page.getByTestId('motivation-1'),
+    app.button('Save'),
+  ]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+  await expect(page.getByTestId('title-field')).not.toBeFocused();
+});
+
+test('piece 8 and Save can be reached with the keyboard open', async ({ page, app }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open(rated(5));
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await app.press('Split');
+  await page.getByTestId('piece-field').first().fill('First');
+  for (let piece = 3; piece <= 8; piece += 1) await app.press('Add a piece');
+  await expect(app.button('Add a piece')).toHaveCount(0);
+  // The page asks the browser to shrink it for the keyboard.
+  await page.setViewportSize({ width: 320, height: 310 });
+  await page.waitForTimeout(600);
+  await page.keyboard.type('Last');
+  await expect(page.getByLabel('Piece 8', { exact: true })).toBeInViewport();
+  await app.press('Save');
+  await expect(page.getByTestId('card-title')).toHaveText('First');
+});
+
+test('Home has at most ten controls, and the undo bar covers none', async ({ page, app }) => {
+  await app.open(rated(1, 3));
+  await app.press('Done');
+  await expect(page.locator(CONTROLS)).toHaveCount(10);
+  const [bar, split] = [
+    await page.getByTestId('feedback').boundingBox(),
+    await app.button('Split').boundingBox(),
+  ];
+  expect(bar.y).toBeGreaterThanOrEqual(split.y + split.height);
+  await expect(page.locator('[aria-live] [data-testid=card-title]')).toHaveText('R3');
+});
+
+test('nothing moves when idle, nor after Done when motion is reduced', async ({ page, app }) => {
+  const positionsDuring = (action) =>
+    page.evaluate(async (name) => {
+      const seen = new Set();
+      document.querySelector(`[aria-label="${name}"]`)?.click();
+      for (let frame = 0; frame < 20; frame += 1) {
+        await new Promise(requestAnimationFrame);
+        const boxes = ['card-title', 'feedback'].map((id) =>
+          document.querySelector(`[data-testid=${id}]`)?.getBoundingClientRect(),
+        );
+        if (frame > 1) seen.add(JSON.stringify(boxes));
+      }
+      return seen.size;
+    }, action);
+  await app.open(rated(1, 3, 5));
+  await app.press('Done');
+  await page.waitForTimeout(500);
+  expect(await positionsDuring('nothing')).toBe(1);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload({ waitUntil: 'networkidle' });
+  expect(await positionsDuring('Done')).toBe(1);
+});

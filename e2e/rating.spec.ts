@@ -1,0 +1,128 @@
+import { expect, rated, test } from './support';
+
+test('nothing is preselected, and the weight shows once both answers are in', async ({
+  page,
+  app,
+}) => {
+  await app.open(rated(1));
+  await app.type('Do the taxes');
+  await expect(page.getByTestId('title-field')).toHaveValue('Do the taxes');
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await app.press('Save');
+  await expect(page.getByRole('alert')).toHaveText([/how easy/, /how motivating/]);
+
+  await app.rate(1, 1);
+  await expect(app.sheet.getByRole('img', { name: 'Resistance 5 of 5' })).toBeVisible();
+  await expect(app.sheet).toContainText('HeavyWorth 50 points');
+  await app.press('Save');
+  await expect(page.getByText('Added: Do the taxes')).toBeVisible();
+  await expect(page.getByTestId('add-field')).toBeFocused();
+  await expect(page.getByTestId('add-field')).toHaveValue('');
+});
+
+test('a task can be added, edited and finished by keyboard alone', async ({ page, app }) => {
+  await app.open();
+  const keys = async (...names) => {
+    for (const name of names) await page.keyboard.press(name);
+  };
+  await keys('Tab', 'Tab');
+  await page.keyboard.type('By keys');
+  await keys('Enter');
+  await expect(page.getByRole('radiogroup', { name: 'Easy?' })).toBeFocused();
+  await keys('ArrowRight', 'ArrowRight', 'Tab', 'Space', 'ArrowLeft', 'Tab', 'Tab');
+  await expect(app.button('Save')).toBeFocused();
+  await keys('Tab');
+  await expect(page.getByTestId('title-field')).toBeFocused();
+  await keys('Shift+Tab', 'Enter');
+  await expect(page.getByTestId('card-resistance')).toHaveAccessibleName('Resistance 4 of 5');
+
+  await keys('Tab', 'Enter');
+  await expect(page.getByRole('dialog', { name: 'Edit task' })).toBeVisible();
+  await keys('Escape');
+  await expect(app.button(/^Edit: By keys/)).toBeFocused();
+  await keys('Tab', 'Enter');
+  await expect(app.points).toHaveText('40');
+});
+
+test('a sheet closed by accident keeps its draft', async ({ page, app }) => {
+  await app.open(rated(1));
+  await app.type('Half');
+  await page.getByTestId('ease-1').click();
+  await page.getByTestId('title-field').fill('Half a thought');
+  await page.keyboard.press('Escape');
+  await expect(page.getByTestId('add-field')).toHaveValue('Half a thought');
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('ease-1')).toBeChecked();
+  await app.press('Cancel');
+
+  await page.getByTestId('card-resistance').click();
+  await page.getByTestId('title-field').fill('Renamed');
+  await page.waitForTimeout(500);
+  await page.mouse.click(195, 40);
+  await expect(app.sheet).toHaveCount(0);
+  await page.getByTestId('card-title').click();
+  await expect(page.getByTestId('title-field')).toHaveValue('Renamed');
+});
+
+for (const [name, title] of [
+  ['119 letters and a family emoji', `${'a'.repeat(119)}👨‍👩‍👧‍👦`],
+  ['markup', '<b>x</b>'],
+  ['Arabic', 'اتصل بطبيب الأسنان لحجز موعد'],
+  ['one 120-letter word', 'W'.repeat(120)],
+]) {
+  test(`${name} is shown as typed, whole, inside the card`, async ({ page, app }) => {
+    await app.open();
+    await app.add(title);
+    const shown = page.getByTestId('card-title');
+    await expect(shown).toHaveText(title);
+    await expect(shown).toBeInViewport({ ratio: 1 });
+    expect(await shown.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
+  });
+}
+
+for (const [title, reason] of [
+  ['a'.repeat(121), /121 characters/],
+  [' \u200B\u3164 ', /Give the task a title/],
+]) {
+  test(`Save is blocked with ${reason} and the text is kept`, async ({ page, app }) => {
+    await app.open();
+    await app.type(title);
+    await app.rate(3, 3);
+    await app.press('Save');
+    await expect(page.getByRole('alert')).toHaveText(reason);
+    await expect(page.getByTestId('title-field')).toHaveValue(title);
+    expect(await app.stored('task')).toEqual([]);
+  });
+}
+
+test('pasted line breaks and tabs become single spaces', async ({ page, app, context }) => {
+  await context.grantPermissions(['clipboard-write']);
+  await app.open();
+  await page.evaluate(() => navigator.clipboard.writeText('Buy\r\nmilk\t\tand\neggs\n'));
+  await page.getByTestId('add-field').press('ControlOrMeta+v');
+  await page.keyboard.press('Enter');
+  await app.rate(3, 3);
+  await app.press('Save');
+  expect((await app.stored('task'))[0].title).toBe('Buy milk and eggs');
+});
+
+test('the Enter that confirms Japanese input submits nothing', async ({ page, app, context }) => {
+  await app.open();
+  await page.getByTestId('add-field').focus();
+  const input = await context.newCDPSession(page);
+  await input.send('Input.imeSetComposition', {
+    text: 'かいもの',
+    selectionStart: 4,
+    selectionEnd: 4,
+  });
+  await input.send('Input.dispatchKeyEvent', {
+    type: 'keyDown',
+    key: 'Enter',
+    windowsVirtualKeyCode: 229,
+  });
+  await input.send('Input.insertText', { text: '買い物' });
+  await page.waitForTimeout(300);
+  await expect(app.sheet).toHaveCount(0);
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('title-field')).toHaveValue('買い物');
+});

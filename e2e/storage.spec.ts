@@ -1,0 +1,90 @@
+import { drive, expect, rated, test } from './support';
+
+test('a record that is cut short is set aside, and the user is told once', async ({
+  page,
+  app,
+}) => {
+  await app.open(rated(1, 3), { 'task:t0': '{"id":"t0","ti' });
+  await app.expectCard('Start', 'R3');
+  await expect(page.getByTestId('storage-notice')).toContainText(
+    '1 saved record could not be read',
+  );
+  await app.press('Done');
+  await app.press('Dismiss');
+  await page.reload();
+  await expect(app.points).toHaveText('30');
+  await expect(page.getByTestId('storage-notice')).toHaveCount(0);
+  expect(await page.evaluate(() => localStorage['task:t0'])).toBe('{"id":"t0","ti');
+});
+
+test('with storage full the app goes on, says so, and saves everything later', async ({
+  page,
+  app,
+}) => {
+  await app.open(rated(1, 3));
+  await page.evaluate(() => {
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size);
+      } catch (error) {
+        if (error.name !== 'QuotaExceededError') throw error;
+      }
+    }
+  });
+  await app.press('Done');
+  await app.add('While full');
+  await expect(page.getByTestId('storage-notice')).toContainText("aren't saved yet");
+  await page.evaluate(() => localStorage.removeItem('filler'));
+  await app.press('Done');
+  await expect(page.getByTestId('storage-notice')).toHaveCount(0);
+  await page.reload();
+  await expect(page.getByTestId('card-title')).toHaveText('While full');
+  await expect(app.points).toHaveText('43');
+});
+
+test('a store from a newer version is left untouched', async ({ page, app }) => {
+  await app.open(rated(1), { schemaVersion: '2' });
+  await expect(page.getByText('saved by a newer version')).toBeVisible();
+  expect(await page.evaluate(() => [localStorage.length, localStorage.schemaVersion])).toEqual([
+    3,
+    '2',
+  ]);
+});
+
+test('two tabs keep each other’s tasks and score a task once', async ({ page, app, context }) => {
+  await app.open(rated(1, 5));
+  const second = await context.newPage();
+  await second.goto('/');
+  const other = drive(second);
+  await app.add('From the first');
+  await other.add('From the second');
+  await app.press('Done');
+  await other.expectCard('Big one', 'R5');
+  await app.press('Undo');
+  await other.expectCard('Start', 'R1');
+
+  await page.getByTestId('card-title').click();
+  await other.press('Done');
+  await app.press('Save');
+  await expect(page.getByRole('alert')).toHaveText(/finished or removed somewhere else/);
+  await page.reload();
+  await expect(app.points).toHaveText('10');
+  expect(await app.stored('task')).toHaveLength(4);
+});
+
+test('check 11: everything works offline, and the browser is asked to keep the data', async ({
+  page,
+  app,
+  context,
+}) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => (window.askedToKeep = true);
+  });
+  await app.open();
+  await context.setOffline(true);
+  await app.add('On the plane');
+  await app.press('Done');
+  await app.tab('History');
+  await expect(page.getByTestId('total-points')).toHaveText('30');
+  expect(await page.evaluate(() => window.askedToKeep)).toBe(true);
+});
