@@ -71,7 +71,13 @@ export function AddField({ onFocusChange }: AddFieldProps): ReactElement {
         {confirmation && (
           <>
             <Icon name="check" size={14} tone="success" />
-            <Text size="small" tone="muted" numberOfLines={1} style={styles.confirmationText}>
+            <Text
+              size="small"
+              tone="muted"
+              numberOfLines={1}
+              testID="added"
+              style={styles.confirmationText}
+            >
               {confirmation}
             </Text>
           </>
