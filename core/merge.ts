@@ -22,8 +22,10 @@ function tieBreakOf(task: Task | Marker): string {
   return `1${JSON.stringify([...fields, task.postponedOn])}`;
 }
 
-function laterTask(ours: Entry['task'], theirs: Entry['task']): Entry['task'] {
+function laterTask(ours: Entry['task'], theirs: Entry['task'], done: boolean): Entry['task'] {
   if (!ours || !theirs) return ours ?? theirs;
+  // A finished task keeps its title, even if another device deleted and purged it meanwhile.
+  if (done && isMarker(ours) !== isMarker(theirs)) return isMarker(ours) ? theirs : ours;
   const order =
     compareText(theirs.updatedAt, ours.updatedAt) ||
     compareText(tieBreakOf(theirs), tieBreakOf(ours));
@@ -43,8 +45,8 @@ function firstCompletion(ours: Completion | null, theirs: Completion | null): Co
 }
 
 /**
- * Joins two copies of an entry. Order and repetition make no difference to the result, and it is
- * `ours` itself when `theirs` brings nothing new.
+ * Joins two copies of an entry. Devices that offer each other their copies end with the same one,
+ * whatever the order. The result is `ours` itself when `theirs` brings nothing new.
  */
 export function mergeEntries(ours: Entry | undefined, theirs: Entry): Entry {
   if (!ours) return settle(theirs);
@@ -52,6 +54,7 @@ export function mergeEntries(ours: Entry | undefined, theirs: Entry): Entry {
   const task = laterTask(
     settle({ ...ours, completion }).task,
     settle({ ...theirs, completion }).task,
+    completion !== null,
   );
   return task === ours.task && completion === ours.completion
     ? ours

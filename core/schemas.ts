@@ -88,6 +88,6 @@ export const settingsSchema: GenericSchema<Settings> = object({
   schemaVersion: count,
   consentStarted: optional(boolean()),
   lastHeardAt: optional(timestamp),
-  cloudLink: optional(text),
+  cloudLink: optional(object({ mark: text, madeAt: timestamp, pauseSeen: optional(boolean()) })),
   damageSeen: optional(array(string())),
 });

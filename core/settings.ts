@@ -5,6 +5,9 @@ export const SCHEMA_VERSION = 1;
 export type AdConsent = 'unknown' | 'personalized' | 'generic';
 export type TrackingStatus = 'undetermined' | 'granted' | 'denied' | 'restricted';
 
+/** The mark that this device left in the cloud account that it may upload to. */
+export type CloudLink = { mark: string; madeAt: Timestamp; pauseSeen?: boolean };
+
 export type Settings = {
   adIntroSeen: boolean;
   adConsent: AdConsent;
@@ -15,8 +18,7 @@ export type Settings = {
   consentStarted?: boolean;
   /** When another device's change last arrived. */
   lastHeardAt?: Timestamp;
-  /** The mark that this device left in the cloud account that it may upload to. */
-  cloudLink?: string;
+  cloudLink?: CloudLink;
   /** Damaged keys that the user has been told about. */
   damageSeen?: string[];
 };
@@ -27,6 +29,12 @@ export const DEFAULT_SETTINGS: Settings = {
   trackingStatus: 'undetermined',
   lastSyncAt: null,
   schemaVersion: SCHEMA_VERSION,
+};
+
+/** For damaged settings. The link matches no account, so sync asks before it uploads anything. */
+export const RECOVERY_SETTINGS: Settings = {
+  ...DEFAULT_SETTINGS,
+  cloudLink: { mark: 'lost', madeAt: '1970-01-01T00:00:00.000Z' },
 };
 
 export function allowsPersonalizedAds(consent: AdConsent, tracking: TrackingStatus): boolean {

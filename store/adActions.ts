@@ -43,7 +43,8 @@ export function createAdActions(
 
   async function loadBanner(): Promise<void> {
     const personalized = allowsPersonalizedAds(ads.consentState(), ads.trackingStatus());
-    state.setState({ banner: (await ads.showBanner({ personalized })) ?? 'failed' });
+    const banner = await ads.showBanner({ personalized }).catch(console.warn);
+    state.setState({ banner: banner ?? 'failed' });
   }
 
   return {

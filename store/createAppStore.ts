@@ -24,6 +24,7 @@ export type Actions = TaskActions &
     enterForeground(): void;
     enterBackground(): void;
     acknowledgeDamage(): void;
+    acknowledgeSyncPause(): void;
     acceptCloudAccount(): void;
     /** The builder is passed in so that the export code loads with its screen. */
     share(build: (ledger: Ledger, settings: Settings, now: number) => ExportFile): Promise<void>;
@@ -61,6 +62,10 @@ export function createAppStore(services: Services): AppStore {
       sync.runNow();
     },
     acknowledgeDamage: () => records.updateSettings({ damageSeen: state.getState().damagedKeys }),
+    acknowledgeSyncPause() {
+      const { cloudLink } = state.getState().settings;
+      records.updateSettings({ cloudLink: cloudLink && { ...cloudLink, pauseSeen: true } });
+    },
     acceptCloudAccount: sync.acceptAccount,
     share(build) {
       const { ledger, settings } = state.getState();

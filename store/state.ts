@@ -14,13 +14,13 @@ import type { Clock } from '@/services/clock/clock';
 import type { ShareFile } from '@/services/share/types';
 import type { DeviceStorage } from '@/services/storage/types';
 import type { SyncState } from '@/services/sync/engine';
-import type { CloudLink, SyncStore } from '@/services/sync/types';
+import type { CloudLinkMemory, SyncStore } from '@/services/sync/types';
 
 export type Services = {
   clock: Clock;
   newId(): string;
   storage: DeviceStorage;
-  openCloud(link: CloudLink): SyncStore;
+  openCloud(link: CloudLinkMemory): SyncStore;
   openAds(host: ConsentHost): AdsProvider;
   share: ShareFile;
   tap(): Promise<void>;

@@ -6,7 +6,7 @@ import type { Clock } from '@/services/clock/clock';
 import { createMemoryStorage } from '@/services/storage/memoryStorage';
 import type { MemoryStorage } from '@/services/storage/memoryStorage';
 import { createMemoryCloud } from '@/services/sync/memoryCloud';
-import type { CloudLink, SyncStore } from '@/services/sync/types';
+import type { CloudLinkMemory, SyncStore } from '@/services/sync/types';
 import { createAppStore } from '@/store/createAppStore';
 import type { Actions, AppStore } from '@/store/createAppStore';
 import type { AppState } from '@/store/state';
@@ -19,7 +19,7 @@ export type DeviceOptions = {
   stored?: Record<string, string>;
   /** How far this device's clock is ahead. */
   skew?: number;
-  openCloud?: (link: CloudLink, clock: Clock, newId: () => string) => SyncStore;
+  openCloud?: (link: CloudLinkMemory, clock: Clock, newId: () => string) => SyncStore;
 };
 
 /** The real store on in-memory services, with storage that outlives a restart. */

@@ -70,9 +70,10 @@ export class FakeICloud implements KeyValueStore {
     if (differs) this.replaceContents(CHANGE_REASON.server);
   }
 
-  switchTo(account: ICloudAccount): void {
+  /** Apple documents both `account` and `initialSync` as reasons that follow a switch. */
+  switchTo(account: ICloudAccount, reason: number = CHANGE_REASON.account): void {
     this.account = account;
-    this.replaceContents(CHANGE_REASON.account);
+    this.replaceContents(reason);
   }
 
   private replaceContents(reason: number): void {

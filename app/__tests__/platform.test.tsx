@@ -116,6 +116,8 @@ test('History claims only what is known of iCloud, and asks before using a new a
   icloud.switchTo(new Map());
   await pass(1000);
   expect(screen.getByText('Sync off')).toBeOnTheScreen();
+  await press('Dismiss');
+  expect(screen.queryByText(/sync is paused/)).toBeNull();
   await press('Sync with this iCloud account');
   expect(screen.getByText(/^Handed to iCloud/)).toBeOnTheScreen();
 });

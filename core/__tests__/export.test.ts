@@ -6,7 +6,7 @@ import { Planner } from '@/testing/Planner';
 import { buildExport } from '../export';
 import { DEFAULT_SETTINGS } from '../settings';
 
-const settings = { ...DEFAULT_SETTINGS, cloudLink: 'device-mark', damageSeen: ['task:key'] };
+const settings = { ...DEFAULT_SETTINGS, cloudLink: { mark: 'device' }, damageSeen: ['task:key'] };
 const textOf = (format, day) => buildExport(format, day.ledger, settings, day.now).text;
 
 test('check 12: the JSON has every task and completion, linked by number and not by id', () => {

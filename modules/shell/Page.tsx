@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
 
-import { StorageNotice } from './StorageNotice';
+import { Notices } from './Notices';
 
 export type PageProps = {
   /** For pages without the tab bar, which otherwise keeps clear of the home indicator. */
@@ -13,13 +13,13 @@ export type PageProps = {
   children: ReactNode;
 };
 
-/** The column that every screen lives in, under any storage notice. */
+/** The column that every screen lives in, under any notice. */
 export function Page({ padBottom, testID, children }: PageProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const padding = { paddingTop: top, paddingBottom: padBottom ? bottom + SPACE.lg : 0 };
   return (
     <View role="main" testID={testID} style={[styles.page, padding]}>
-      <StorageNotice />
+      <Notices />
       {children}
     </View>
   );

@@ -2,7 +2,7 @@ import type { AdsProvider, Banner, ConsentHost } from './types';
 
 const BUNDLED_BANNER: Banner = {
   headline: 'This space keeps the app free',
-  line: 'No ad network in this build',
+  line: 'No ad network in this version',
 };
 
 /** The provider that ships: it asks both questions itself and never touches the network. */

@@ -19,6 +19,8 @@ export const browserStorage: DeviceStorage = {
   },
   onOutsideChange(listener) {
     window.addEventListener('storage', ({ key }) => key !== null && listener(key));
+    // A page brought back from the browser's history has missed those events.
+    window.addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
   },
   // Once per visit, since some browsers prompt. Pages on plain HTTP have no `navigator.storage`.
   askToKeep: () => (keepRequest ??= Promise.resolve(navigator.storage?.persist())),

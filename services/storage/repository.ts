@@ -12,7 +12,7 @@ import {
   taskSchema,
   versionSchema,
 } from '@/core/schemas';
-import { DEFAULT_SETTINGS, SCHEMA_VERSION } from '@/core/settings';
+import { DEFAULT_SETTINGS, RECOVERY_SETTINGS, SCHEMA_VERSION } from '@/core/settings';
 import type { Settings } from '@/core/settings';
 
 import { decode } from '../decode';
@@ -93,7 +93,8 @@ export function createRepository(
       const [version, settings] = await queue.read([VERSION_KEY, SETTINGS_KEY]);
       if ((checked(versionSchema, version) ?? 0) > SCHEMA_VERSION) return null;
       if (version?.[1] === null) write([[VERSION_KEY, JSON.stringify(SCHEMA_VERSION)]]);
-      return checked(settingsSchema, settings) ?? DEFAULT_SETTINGS;
+      if (settings?.[1] === null) return DEFAULT_SETTINGS;
+      return checked(settingsSchema, settings) ?? RECOVERY_SETTINGS;
     },
     async readRecords() {
       const keys = await storage.keys();

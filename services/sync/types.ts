@@ -1,4 +1,5 @@
 import type { Timestamp } from '@/core/model';
+import type { CloudLink } from '@/core/settings';
 
 export type SyncRecord = { key: string; value: string; updatedAt: Timestamp };
 
@@ -20,4 +21,4 @@ export type SyncStore = {
 };
 
 /** Where a cloud store remembers which account it may upload to. */
-export type CloudLink = { read(): string | undefined; save(link: string): void };
+export type CloudLinkMemory = { read(): CloudLink | undefined; save(link: CloudLink): void };

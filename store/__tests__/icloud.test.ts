@@ -1,4 +1,5 @@
 import { activityUntil } from '@/core/activity';
+import { CHANGE_REASON } from '@/services/sync/icloud/keyValueStore';
 import { DAY, MORNING } from '@/testing/builders';
 import { bytesIn } from '@/testing/FakeICloud';
 import { icloudHousehold, settle } from '@/testing/households';
@@ -85,10 +86,36 @@ test.each(['running', 'closed'])(
   },
 );
 
+test.each([
+  [
+    'is reported as a first download',
+    async (device, other) => device.icloud.switchTo(other, CHANGE_REASON.initialSync),
+  ],
+  [
+    'is followed by damaged settings',
+    async (device, other) => {
+      device.icloud.switchTo(other);
+      device.storage.values.set('settings', '{"adIn');
+      await device.restart();
+    },
+  ],
+])('nothing is uploaded when a switch of account %s', async (_, change) => {
+  const home = icloudHousehold();
+  const device = await home.join({});
+  device.add('Private');
+  await home.pass(DAY);
+  const other = new Map();
+  await change(device, other);
+  await settle(home);
+  expect([device.state.sync, other.size]).toEqual([ACCOUNT_CHANGED, 0]);
+});
+
 test('what iCloud discards before its first download is written again, with no question', async () => {
   const home = icloudHousehold(false);
   const a = await home.join({ name: 'a' });
   a.add('Early');
+  await home.clock.advance(5000);
+  await a.restart();
   await settle(home);
   const b = await home.join({ name: 'b' });
   await settle(home);

@@ -19,9 +19,19 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 jest.mock('expo-file-system', () => {
   const written = new Map();
+  class Directory {
+    constructor(parent, name) {
+      this.uri = `${parent}/${name}`;
+      this.exists = written.size > 0;
+    }
+    create() {}
+    delete() {
+      written.clear();
+    }
+  }
   class File {
     constructor(folder, name) {
-      this.uri = `${folder}/${name}`;
+      this.uri = `${folder.uri}/${name}`;
     }
     create() {
       written.set(this.uri, '');
@@ -30,7 +40,7 @@ jest.mock('expo-file-system', () => {
       written.set(this.uri, text);
     }
   }
-  return { File, Paths: { cache: 'file:///cache' }, written };
+  return { Directory, File, Paths: { cache: 'file:///cache' }, written };
 });
 
 // The real sheet waits for a layout, which a test renderer never gives it.

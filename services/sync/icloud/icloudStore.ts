@@ -5,7 +5,7 @@ import { pause } from '../../clock/clock';
 import type { Clock } from '../../clock/clock';
 import { inSlices } from '../../slices';
 import { entryOf, recordsOf } from '../syncRecords';
-import type { CloudLink, OffReason, SyncRecord, SyncStore } from '../types';
+import type { CloudLinkMemory, OffReason, SyncRecord, SyncStore } from '../types';
 import { createAccountGuard } from './accountGuard';
 import { Bucket } from './Bucket';
 import { CHANGE_REASON } from './keyValueStore';
@@ -23,12 +23,12 @@ function sizeOf(contents: Record<string, string>): number {
 
 export function createICloudStore(
   store: KeyValueStore,
-  link: CloudLink,
+  link: CloudLinkMemory,
   clock: Clock,
   newId: () => string,
 ): SyncStore {
   const buckets = Array.from({ length: BUCKET_COUNT }, (_, index) => new Bucket(index));
-  const account = createAccountGuard(store, link, newId);
+  const account = createAccountGuard(store, link, clock, newId);
   const listeners = new Set<() => void>();
   let cutoffs = cutoffsAt(clock.now());
   let offReason: OffReason | null = null;
@@ -55,24 +55,32 @@ export function createICloudStore(
     return account.allows(contents) ? contents : stop('account');
   }
 
-  /** Reads, merges and writes without a pause, so no other account can slip in between. */
-  function reconcile(slice: Bucket[]): void {
-    const contents = readOwnAccount();
+  function absorb(slice: Bucket[], contents: Record<string, string>): void {
     for (const bucket of slice) {
-      if (contents[bucket.key] !== bucket.text) {
-        bucket.absorb(contents[bucket.key], cutoffs);
-        bucket.arrivedAt = lastArrival = stampAfter(lastArrival, clock.now());
-      }
-      if (!bucket.behind) continue;
+      if (contents[bucket.key] === bucket.text) continue;
+      bucket.absorb(contents[bucket.key], cutoffs);
+      bucket.arrivedAt = lastArrival = stampAfter(lastArrival, clock.now());
+    }
+  }
+
+  /** Reads afresh and writes without a pause, so that no other account can slip in between. */
+  function writeBack(slice: Bucket[]): void {
+    const contents = readOwnAccount();
+    absorb(slice, contents);
+    for (const bucket of slice.filter(({ behind }) => behind)) {
       const text = bucket.packed(cutoffs);
       const size = sizeOf({ ...contents, [bucket.key]: text });
-      if (size > Math.max(budget, sizeOf(contents))) continue;
+      if (size > Math.max(budget, sizeOf(contents))) {
+        offReason = 'full';
+        continue;
+      }
       store.set(bucket.key, text);
       contents[bucket.key] = bucket.text = text;
       bucket.behind = false;
       sizeLastWritten = size;
     }
-    offReason = slice.some((bucket) => bucket.behind) ? 'full' : offReason;
+    // The app may be suspended at any moment.
+    store.synchronize();
   }
 
   async function exchange(): Promise<void> {
@@ -80,8 +88,10 @@ export function createICloudStore(
     cutoffs = cutoffsAt(clock.now());
     const contents = readOwnAccount();
     offReason = sizeOf(contents) > budget ? 'full' : null;
-    const stale = buckets.filter((bucket) => bucket.behind || contents[bucket.key] !== bucket.text);
-    await inSlices(clock, stale, BUCKETS_PER_SLICE, reconcile);
+    const changed = buckets.filter((bucket) => contents[bucket.key] !== bucket.text);
+    await inSlices(clock, changed, BUCKETS_PER_SLICE, (slice) => absorb(slice, contents));
+    const behind = buckets.filter((bucket) => bucket.behind);
+    await inSlices(clock, behind, BUCKETS_PER_SLICE, writeBack);
   }
 
   /** Waits for a lull, so that a burst of pushes packs each bucket once. */
