@@ -33,8 +33,8 @@ test('check 8: a task becomes three easier pieces, and one is not enough', async
   await page.getByTestId('piece-field').first().fill('One');
   await app.press('Save');
   await expect(page.getByRole('alert')).toHaveText(/at least two pieces/);
-  await page.getByTestId('piece-field').nth(1).fill('Two');
-  await page.getByTestId('piece-field').nth(2).fill('Three');
+  await page.getByTestId('piece-field').first().press('Enter');
+  await page.keyboard.type('Two\nThree');
   await app.press(/^Rate piece 3/);
   await app.rate(3, 3);
   await app.press('Save');

@@ -1,5 +1,7 @@
+import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { RoundButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -20,7 +22,8 @@ export type PieceRowProps = {
   piece: RatedTitle;
   position: number;
   problem: string | null;
-  autoFocus: boolean;
+  focusRequest: object | null;
+  onSubmit: () => void;
   rating: boolean;
   onToggleRating: () => void;
   onChange: (fields: Partial<RatedTitle>) => void;
@@ -31,12 +34,17 @@ export function PieceRow({
   piece,
   position,
   problem,
-  autoFocus,
+  focusRequest,
+  onSubmit,
   rating,
   onToggleRating,
   onChange,
   onRemove,
 }: PieceRowProps): ReactElement {
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (focusRequest) input.current?.focus();
+  }, [focusRequest]);
   const answers = `Easy: ${ANSWER_WORDS[piece.ease]} · Motivating: ${ANSWER_WORDS[piece.motivation]}`;
   return (
     <View>
@@ -45,7 +53,9 @@ export function PieceRow({
           testID="piece-field"
           aria-label={`Piece ${position}`}
           placeholder={PROMPTS[position - 1] ?? 'And then?'}
-          autoFocus={autoFocus}
+          ref={input}
+          enterKeyHint="next"
+          onSubmitEditing={onSubmit}
           value={piece.title}
           onChangeText={(title) => onChange({ title })}
           style={styles.fill}

@@ -8,7 +8,8 @@ import { SheetFrame } from '@/components/ui/SheetFrame';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/metrics';
 import type { Card } from '@/core/day';
-import { FEWEST_PIECES, MOST_PIECES, stepsIn } from '@/core/split';
+import { FEWEST_PIECES, MOST_PIECES } from '@/core/split';
+import { stepsIn } from '@/core/steps';
 
 import { PieceRow } from './PieceRow';
 import { useSplitForm } from './useSplitForm';
@@ -33,7 +34,8 @@ export function SplitSheet({ card }: { card: Card }): ReactElement {
             piece={piece}
             position={index + 1}
             problem={form.rowProblems[index] ?? null}
-            autoFocus={piece.key === form.addedKey}
+            focusRequest={piece.key === form.focus?.key ? form.focus : null}
+            onSubmit={() => form.moveOn(index)}
             rating={piece.key === ratingKey}
             onToggleRating={() => setRatingKey(piece.key === ratingKey ? null : piece.key)}
             onChange={(fields) => form.change(piece.key, fields)}

@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { CLOSED_ELSEWHERE } from '@/constants/wording';
 import type { Card } from '@/core/day';
 import type { RatedTitle } from '@/core/model';
-import { checkPieces, newPiece, suggestPieces } from '@/core/split';
+import { checkPieces, MOST_PIECES, newPiece, suggestPieces } from '@/core/split';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useTapGuard } from '@/hooks/useTapGuard';
 import { draftKeyOf } from '@/store/state';
@@ -13,10 +14,12 @@ export type SplitForm = {
   pieces: PieceDraft[];
   rowProblems: (string | null)[];
   problem: string | null;
-  /** The row that the user added last, which takes the focus. */
-  addedKey: number | null;
+  /** The row that is to take the keyboard. Each request is a new object. */
+  focus: { key: number } | null;
   change(key: number, fields: Partial<RatedTitle>): void;
   add(): void;
+  /** Enter in a row: on to the next one, which is added if need be. */
+  moveOn(index: number): void;
   remove(key: number): void;
   save(): void;
   cancel(): void;
@@ -31,7 +34,7 @@ export function useSplitForm(card: Card): SplitForm {
       state.getState().pieceDrafts[draftKey] ??
       suggestPieces(card.task).map((piece, key) => ({ ...piece, key })),
   );
-  const [addedKey, setAddedKey] = useState<number | null>(null);
+  const [focus, setFocus] = useState<SplitForm['focus']>(null);
   const [saveTried, setSaveTried] = useState(false);
   const [refusal, setRefusal] = useState<string | null>(null);
   const { pieces: valid, rowProblems, problem } = checkPieces(pieces);
@@ -41,29 +44,40 @@ export function useSplitForm(card: Card): SplitForm {
     actions.keepPieceDrafts(draftKey, next);
   }
 
+  function add(): void {
+    const key = Math.max(...pieces.map((piece) => piece.key)) + 1;
+    update([...pieces, { ...newPiece(card.task), key }]);
+    setFocus({ key });
+  }
+
+  function leave(): void {
+    actions.keepPieceDrafts(draftKey, undefined);
+    actions.closeSheet();
+  }
+
   return {
     pieces,
     rowProblems,
     problem: saveTried ? (refusal ?? problem) : null,
-    addedKey,
+    focus,
     change: (key, fields) =>
       update(pieces.map((piece) => (piece.key === key ? { ...piece, ...fields } : piece))),
-    add() {
-      const key = Math.max(...pieces.map((piece) => piece.key)) + 1;
-      update([...pieces, { ...newPiece(card.task), key }]);
-      setAddedKey(key);
+    add,
+    moveOn(index) {
+      const next = pieces[index + 1];
+      if (next) setFocus({ key: next.key });
+      else if (pieces.length < MOST_PIECES && pieces[index]?.title) add();
+      else Keyboard.dismiss();
     },
     remove: (key) => update(pieces.filter((piece) => piece.key !== key)),
     save() {
       setSaveTried(true);
       if (!valid) return;
       guard(() => {
-        if (!actions.split(card, valid)) return setRefusal(CLOSED_ELSEWHERE);
-        actions.keepPieceDrafts(draftKey, undefined);
-        actions.closeSheet();
+        if (actions.split(card, valid)) leave();
+        else setRefusal(CLOSED_ELSEWHERE);
       });
     },
-    // Pieces take thought to write, so even Cancel keeps them for the next try.
-    cancel: actions.closeSheet,
+    cancel: leave,
   };
 }
