@@ -61,7 +61,10 @@ export function Navigator({ parts }: NavigatorProps): ReactElement {
   );
 }
 
-/** Takes the screens out of reach of the keyboard and screen readers while a sheet is up. */
+/**
+ * Takes the screens out of reach of the keyboard and screen readers while a sheet is up. The view
+ * is never flattened, or a phone would remount every screen each time that changed.
+ */
 function BehindSheets({
   active,
   children,
@@ -71,7 +74,7 @@ function BehindSheets({
 }): ReactElement {
   const covered = useAppState(({ sheet }) => sheet !== null) && active;
   return (
-    <View aria-hidden={covered} {...{ inert: covered }} style={styles.fill}>
+    <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} style={styles.fill}>
       <Page>{children}</Page>
     </View>
   );

@@ -30,13 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={[styles.tab, selected && styles.selected]}
           >
             <Icon name={SCREEN_ICONS[tab]} size={22} tone={selected ? 'accentText' : 'muted'} />
-            <Text
-              size="caption"
-              strong
-              centered
-              tone={selected ? 'accent' : 'muted'}
-              maxFontSizeMultiplier={1.4}
-            >
+            <Text size="label" strong centered tone={selected ? 'accent' : 'muted'}>
               {SCREEN_TITLES[tab]}
             </Text>
           </Touchable>
@@ -63,7 +57,7 @@ const useStyles = paletteStyles((palette) => ({
     minWidth: 88,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
+    paddingTop: 2,
     borderRadius: RADIUS.pill - SPACE.xs,
   },
   selected: { backgroundColor: palette.accentWash, boxShadow: `inset 0 0 0 1px ${palette.accent}` },

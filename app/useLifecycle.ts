@@ -5,7 +5,12 @@ import type { AppStore } from '@/store/createAppStore';
 
 const FEEDBACK_MS = 5500;
 /** A screen reader first reads out the new card, and Undo is several swipes away. */
-const SPOKEN_FEEDBACK_MS = 30_000;
+const EXTRA_SPOKEN_MS = 25_000;
+
+/** Browsers cannot tell, and always answer yes. */
+async function screenReaderIsOn(): Promise<boolean> {
+  return Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled();
+}
 
 /** Tells the store when the app comes and goes. */
 export function useForegroundEvents({ actions }: AppStore): void {
@@ -28,18 +33,17 @@ export function useForegroundEvents({ actions }: AppStore): void {
 /** Ends each confirmation, and with it the offer to undo, whichever screen is in view. */
 export function useFeedbackTimeout({ state, actions }: AppStore): void {
   useEffect(() => {
-    let duration = FEEDBACK_MS;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    // Browsers cannot tell, and always answer yes.
-    if (Platform.OS !== 'web') {
-      AccessibilityInfo.isScreenReaderEnabled().then((enabled) => {
-        if (enabled) duration = SPOKEN_FEEDBACK_MS;
-      }, console.warn);
-    }
     const unsubscribe = state.subscribe(({ feedback }, before) => {
       if (feedback === before.feedback) return;
       clearTimeout(timer);
-      if (feedback) timer = setTimeout(actions.dismissFeedback, duration);
+      if (!feedback) return;
+      timer = setTimeout(() => {
+        screenReaderIsOn().then((spoken) => {
+          if (state.getState().feedback !== feedback) return;
+          timer = setTimeout(actions.dismissFeedback, spoken ? EXTRA_SPOKEN_MS : 0);
+        }, console.warn);
+      }, FEEDBACK_MS);
     });
     return () => {
       unsubscribe();

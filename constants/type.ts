@@ -11,9 +11,12 @@ function face(family: keyof typeof FONT_FILES): TextStyle {
   return { fontFamily: onWeb ? `${family}, system-ui, sans-serif` : family };
 }
 
-/** Browsers apply the user's text size to rem only, which React Native's types do not allow. */
+/** React Native's types know no CSS lengths. */
+const asLength = (css: string): number => css as unknown as number;
+
+/** Browsers apply the user's text size to rem only. */
 function scalable(points: number): number {
-  return onWeb ? (`${points / 16}rem` as unknown as number) : points;
+  return onWeb ? asLength(`${points / 16}rem`) : points;
 }
 
 /** A length that grows with the user's text size. */
@@ -25,9 +28,17 @@ function size(fontSize: number, lineHeight: number): TextStyle {
   return { fontSize: scalable(fontSize), lineHeight: scalable(lineHeight) };
 }
 
+/** Labels in tight spots grow with the user's text size only this far. */
+export const LABEL_GROWTH = 1.4;
+
+function capped(points: number): number {
+  return onWeb ? asLength(`min(${points / 16}rem, ${points * LABEL_GROWTH}px)`) : points;
+}
+
 export const FACES = { regular: face('Outfit_400Regular'), strong: face('Outfit_600SemiBold') };
 
 export const TEXT_SIZES = {
+  label: { fontSize: capped(12), lineHeight: capped(16) },
   caption: size(12, 16),
   small: size(14, 20),
   body: size(16, 22),

@@ -14,7 +14,7 @@ export type TitleCheck = { title: string; length: number; problem: string | null
 function problemWith(title: string, length: number): string | null {
   if (length === 0) return 'Give the task a title.';
   if (length > TITLE_LIMIT) {
-    return `The title has ${length} characters, and ${TITLE_LIMIT} is the most that fits.`;
+    return `The title has ${length} characters. Shorten it to ${TITLE_LIMIT} or fewer.`;
   }
   if (title.length > CODE_UNIT_LIMIT) return 'The title has too many accents or hidden marks.';
   return null;

@@ -134,3 +134,18 @@ test('nothing moves when idle, nor after Done when motion is reduced', async ({ 
   await page.reload({ waitUntil: 'networkidle' });
   expect(await positionsDuring('Done')).toBe(1);
 });
+
+test('a long title never hides the buttons, and with large text each new card scrolls into view', async ({
+  page,
+  app,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const [first, second] = rated(1, 3);
+  await app.open([{ ...first, title: 'A long title that goes on '.repeat(4).trim() }, second]);
+  await expect(app.button('Done')).toBeInViewport({ ratio: 1 });
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await page.getByTestId('card-reason').scrollIntoViewIfNeeded();
+  await expect(app.button('Done')).toBeInViewport({ ratio: 1 });
+  await app.press('Done');
+  await expect(page.getByTestId('card-title')).toBeInViewport({ ratio: 1 });
+});

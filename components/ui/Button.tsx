@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BUTTON_HEIGHT, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/metrics';
-import { textLength } from '@/constants/type';
 import { paletteStyles } from '@/hooks/usePalette';
 
 import { Icon } from './Icon';
@@ -29,7 +28,7 @@ export function Button({ label, onPress, kind = 'plain', icon, grow }: ButtonPro
       style={[styles.button, styles[kind], grow && styles.grow]}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}
-      <Text strong centered tone={tone} style={styles.label}>
+      <Text strong centered tone={tone} style={[styles.label, grow && styles.evenLabel]}>
         {label}
       </Text>
     </Touchable>
@@ -63,10 +62,12 @@ const useStyles = paletteStyles((palette) => ({
     gap: SPACE.sm,
   },
   label: { flexShrink: 1 },
+  // Evens out the buttons of a row, until large text needs the room.
+  evenLabel: { minWidth: 76 },
   primary: { backgroundColor: palette.accentFill },
   plain: { backgroundColor: palette.raised, borderWidth: 1, borderColor: palette.border },
   danger: { backgroundColor: palette.dangerFill },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(88), paddingHorizontal: SPACE.xs },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   round: {
     width: TOUCH_TARGET,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/metrics';
@@ -37,13 +37,14 @@ export function ScreenHeader({
   );
 }
 
-export type ScreenProps = ScreenHeaderProps & { children: ReactNode };
+export type ScreenProps = ScreenHeaderProps & { children: ReactNode; ref?: Ref<ScrollView> };
 
 /** A header over content that fills the height, and scrolls when it needs more. */
-export function Screen({ children, ...header }: ScreenProps): ReactElement {
+export function Screen({ children, ref, ...header }: ScreenProps): ReactElement {
   const short = useShortScreen();
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, short && styles.shortContent]}
     >

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as PlainText, StyleSheet } from 'react-native';
 import type { TextProps as PlainTextProps } from 'react-native';
 
-import { FACES, TEXT_SIZES } from '@/constants/type';
+import { FACES, LABEL_GROWTH, TEXT_SIZES } from '@/constants/type';
 import { paletteStyles } from '@/hooks/usePalette';
 
 export type TextProps = PlainTextProps & {
@@ -27,6 +27,7 @@ export function Text({
   return (
     <PlainText
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      maxFontSizeMultiplier={size === 'label' ? LABEL_GROWTH : undefined}
       style={[face, styles[size], tones[tone], centered && styles.centered, style]}
       {...rest}
     />

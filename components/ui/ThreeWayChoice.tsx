@@ -2,7 +2,6 @@ import type { KeyboardEvent, ReactElement, Ref } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/metrics';
-import { textLength } from '@/constants/type';
 import type { Answer } from '@/core/model';
 import { paletteStyles } from '@/hooks/usePalette';
 
@@ -72,7 +71,7 @@ export function ThreeWayChoice({
           }}
           style={[styles.segment, answer === value && styles.chosen]}
         >
-          <Text strong centered tone={answer === value ? 'onFill' : 'muted'}>
+          <Text strong centered tone={answer === value ? 'onFill' : 'muted'} style={styles.word}>
             {ANSWER_WORDS[answer]}
           </Text>
         </Touchable>
@@ -89,17 +88,18 @@ function tabStop(isStop: boolean): { tabIndex?: 0 | -1 } {
 const useStyles = paletteStyles((palette) => ({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     padding: 3,
     borderRadius: RADIUS.bar,
     backgroundColor: palette.raised,
   },
   segment: {
     flexGrow: 1,
-    flexBasis: textLength(68),
+    flexShrink: 1,
     paddingHorizontal: SPACE.xs,
     justifyContent: 'center',
     borderRadius: RADIUS.bar - 3,
   },
+  // As wide as "Medium", so the segments are equal until large text needs the room.
+  word: { minWidth: 60 },
   chosen: { backgroundColor: palette.accentFill },
 }));

@@ -21,7 +21,7 @@ test('121 characters are refused with the count, and not cut', () => {
   expect(checkTitle('a'.repeat(121))).toEqual({
     title: 'a'.repeat(121),
     length: 121,
-    problem: 'The title has 121 characters, and 120 is the most that fits.',
+    problem: 'The title has 121 characters. Shorten it to 120 or fewer.',
   });
 });
 

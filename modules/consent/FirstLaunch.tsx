@@ -17,7 +17,11 @@ export function FirstLaunch(): ReactElement {
   const question = useAppState((state) => state.question);
   return (
     <Page padBottom>
-      <Screen kicker={APP_NAME} title={question ? STEP_TITLES[question] : 'One task at a time'}>
+      <Screen
+        key={question}
+        kicker={APP_NAME}
+        title={question ? STEP_TITLES[question] : 'One task at a time'}
+      >
         {question ? (
           <Question question={question} />
         ) : (

@@ -38,6 +38,7 @@ export function PrivacyScreen(): ReactElement {
 
   return (
     <Screen
+      key={question}
       kicker="Your choices"
       title={SCREEN_TITLES.Privacy}
       onBack={question ? withdrawQuestion : goBack}
@@ -47,8 +48,8 @@ export function PrivacyScreen(): ReactElement {
       ) : (
         <>
           <Text tone="muted">
-            Your tasks never go to us or to advertisers. This build has no ad network: its banner is
-            part of the app.
+            Your tasks never go to us or to advertisers. This version has no ad network: its banner
+            is part of the app.
           </Text>
           <Panel>
             <Text strong>Ads: {CONSENT_WORDS[adConsent]}</Text>
@@ -82,8 +83,8 @@ function TrackingHelp({ onAskAgain }: { onAskAgain: () => void }): ReactElement 
   return (
     <>
       <Text size="small" tone="muted">
-        A phone keeps tracking permissions in its system settings, under Privacy. This build tracks
-        nothing and has no switch there, so you change your answer here.
+        A phone keeps tracking permissions in its system settings, under Privacy. This version
+        tracks nothing and has no switch there, so you change your answer here.
       </Text>
       <Button label="Change tracking answer" onPress={onAskAgain} />
       {Platform.OS !== 'web' && (

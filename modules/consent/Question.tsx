@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +7,8 @@ import { Message } from '@/components/ui/Message';
 import { Settling } from '@/components/ui/Settling';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/metrics';
-import { LIVE_REGION, useAnnouncement } from '@/hooks/useAnnouncement';
+import { moveFocusTo } from '@/hooks/focus';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions } from '@/hooks/useAppStore';
 import type { ConsentQuestion } from '@/services/ads/types';
 
@@ -32,16 +34,18 @@ const QUESTIONS: Record<ConsentQuestion, Wording> = {
 export function Question({ question }: { question: ConsentQuestion }): ReactElement {
   const { answerQuestion } = useActions();
   const { title, detail, refuse, agree } = QUESTIONS[question];
+  const wording = useRef<View>(null);
   useAnnouncement(title);
+  useEffect(() => moveFocusTo(wording), []);
   return (
     <>
-      <View {...LIVE_REGION} style={styles.wording}>
+      <View ref={wording} tabIndex={-1} style={styles.wording}>
         <Message icon="shield" title={title} detail={detail} />
       </View>
-      <Settling key={question} style={styles.answers}>
+      <Settling style={styles.answers}>
         <Text size="small" tone="muted" centered style={styles.note}>
-          This build has no ad network, so your answer stays on this device. The app works the same
-          either way.
+          This version has no ad network, so your answer stays on this device. The app works the
+          same either way.
         </Text>
         <Button label={refuse} onPress={() => answerQuestion(false)} />
         <Button label={agree} onPress={() => answerQuestion(true)} />

@@ -23,10 +23,13 @@ export function ActivityGrid({ days }: { days: ActivityDay[] }): ReactElement {
       <Text strong heading={2}>
         The last ten weeks
       </Text>
+      <Text size="small" tone="muted">
+        From {days[0] && format(parseISO(days[0].date), 'd MMMM')}, top left, to today, outlined
+      </Text>
       <View style={styles.grid}>
         <View aria-hidden style={styles.weekdays}>
           {days.slice(0, 7).map(({ date }) => (
-            <Text key={date} size="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+            <Text key={date} size="label" tone="muted">
               {format(parseISO(date), 'EEEEEE')}
             </Text>
           ))}

@@ -15,12 +15,12 @@ import type { OffReason } from '@/services/sync/types';
 
 const WHY_OFF: Record<OffReason, string> = {
   absent: Platform.select({
-    ios: 'iCloud is not available to this build, so your tasks are on this device.',
+    ios: 'iCloud is not available to this version, so your tasks are on this device.',
     android: 'Your tasks are on this phone, and in its Android backup if that is on.',
     default: 'Your tasks are in this browser only. Clearing its site data removes them.',
   }),
   account:
-    'iCloud was signed out or its account changed. Your tasks are safe on this device, and nothing is uploaded until you agree.',
+    'iCloud may be signed out or on another account. Your tasks are safe on this device, and nothing is uploaded until you agree.',
   full: 'The space that iCloud gives this app is full. Everything is still safe on this device.',
 };
 

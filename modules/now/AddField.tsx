@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { Keyboard, Platform, TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -35,6 +35,8 @@ export function AddField({ onFocusChange }: AddFieldProps): ReactElement {
   }, [added]);
 
   function rate(): void {
+    // On a phone, this key is the way to put the keyboard away after the last task.
+    if (title === '' && Platform.OS !== 'web') return Keyboard.dismiss();
     notePress(input);
     openSheet({ kind: 'add' });
   }

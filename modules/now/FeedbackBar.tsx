@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE, TRANSITION_MS } from '@/constants/metrics';
 import { LIVE_REGION, useAnnouncement } from '@/hooks/useAnnouncement';
-import { useActions, useAppState } from '@/hooks/useAppStore';
+import { useAppState } from '@/hooks/useAppStore';
 import { paletteStyles } from '@/hooks/usePalette';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Feedback } from '@/store/state';
@@ -27,21 +27,22 @@ function headlineOf(feedback: Answered): string {
   }
 }
 
+export type FeedbackBarProps = { onUndo: () => void };
+
 /** Its space is always kept, so the bar covers nothing and moves nothing. */
-export function FeedbackBar(): ReactElement {
+export function FeedbackBar({ onUndo }: FeedbackBarProps): ReactElement {
   const feedback = useAppState((state) =>
     state.feedback?.kind === 'added' ? null : state.feedback,
   );
   return (
     <View {...LIVE_REGION} style={useStyles().slot}>
-      {feedback && <Bar feedback={feedback} />}
+      {feedback && <Bar feedback={feedback} onUndo={onUndo} />}
     </View>
   );
 }
 
-function Bar({ feedback }: { feedback: Answered }): ReactElement {
+function Bar({ feedback, onUndo }: FeedbackBarProps & { feedback: Answered }): ReactElement {
   const styles = useStyles();
-  const { undo } = useActions();
   const reducedMotion = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(reducedMotion ? 0 : SPACE.sm));
   const headline = headlineOf(feedback);
@@ -63,7 +64,7 @@ function Bar({ feedback }: { feedback: Answered }): ReactElement {
         <Touchable
           aria-label="Undo"
           accessibilityHint={feedback.title}
-          onPress={undo}
+          onPress={onUndo}
           style={styles.undo}
         >
           <Text size="small" tone="accent" strong>

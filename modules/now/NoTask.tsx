@@ -8,12 +8,12 @@ import { Panel } from '@/components/ui/Panel';
 import { Settling } from '@/components/ui/Settling';
 import { counted } from '@/constants/wording';
 import type { Day } from '@/core/day';
-import { LIVE_REGION, useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions } from '@/hooks/useAppStore';
 
 function messageFor({ session, postponedCount }: Day): MessageProps {
   if (postponedCount > 0) {
-    const detail = `${counted(postponedCount, 'task')} can wait until tomorrow.`;
+    const detail = 'They can wait until tomorrow.';
     return { icon: 'coffee', title: 'Only postponed tasks left', detail };
   }
   const title = 'Nothing to do. Add a task.';
@@ -33,7 +33,7 @@ export function NoTask({ day }: { day: Day }): ReactElement {
   const message = messageFor(day);
   useAnnouncement(`${message.title} ${message.detail}`);
   return (
-    <Panel {...LIVE_REGION} style={styles.card}>
+    <Panel style={styles.card}>
       <Message {...message}>
         {day.postponedCount > 0 && (
           <Settling>

@@ -1,49 +1,73 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { RoundButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { moveFocusTo } from '@/hooks/focus';
+import { LIVE_REGION } from '@/hooks/useAnnouncement';
 import { useActions, useAppState } from '@/hooks/useAppStore';
 import { AdBanner } from '@/modules/consent/AdBanner';
 
 import { AddField } from './AddField';
-import { CurrentTask } from './CurrentTask';
-import type { CurrentTaskProps } from './CurrentTask';
+import { AnswerButtons } from './AnswerButtons';
+import { CardArea } from './CardArea';
+import type { CardAreaProps } from './CardArea';
 import { FeedbackBar } from './FeedbackBar';
-import { NoTask } from './NoTask';
 import { Score } from './Score';
+import { useCardAnswers } from './useCardAnswers';
+import { useCardInView } from './useCardInView';
 
-export type NowScreenProps = Pick<CurrentTaskProps, 'Swipe'>;
+export type NowScreenProps = Pick<CardAreaProps, 'Swipe'>;
 
 export function NowScreen({ Swipe }: NowScreenProps): ReactElement {
-  const { openSheet } = useActions();
+  const actions = useActions();
+  const day = useAppState(({ launch, day }) => (launch.phase === 'ready' ? day : null));
+  const answers = useCardAnswers(day?.card ?? null);
   const [typing, setTyping] = useState(false);
+  const scroller = useRef<ScrollView>(null);
+  const cardArea = useRef<View>(null);
+  const onCardLayout = useCardInView(scroller);
+
+  function undo(): void {
+    actions.undo();
+    moveFocusTo(cardArea);
+  }
+
   return (
     <>
       <Screen
+        ref={scroller}
         kicker="Today"
         title="Now"
         accessories={
           <>
             <Score />
-            <RoundButton label="Menu" icon="menu" onPress={() => openSheet({ kind: 'menu' })} />
+            <RoundButton
+              label="Menu"
+              icon="menu"
+              onPress={() => actions.openSheet({ kind: 'menu' })}
+            />
           </>
         }
       >
         <AddField onFocusChange={setTyping} />
-        <RightNext Swipe={Swipe} />
+        <View
+          {...LIVE_REGION}
+          ref={cardArea}
+          tabIndex={-1}
+          onLayout={onCardLayout}
+          style={styles.cardArea}
+        >
+          <CardArea day={day} answers={answers} Swipe={Swipe} />
+        </View>
       </Screen>
-      <FeedbackBar />
+      {day?.card && <AnswerButtons answers={answers} />}
+      <FeedbackBar onUndo={undo} />
       <AdBanner typing={typing} />
     </>
   );
 }
 
-function RightNext({ Swipe }: NowScreenProps): ReactElement {
-  const day = useAppState((state) => (state.launch.phase === 'ready' ? state.day : null));
-  if (!day) return <ActivityIndicator aria-label="Opening your tasks" style={styles.loading} />;
-  return day.card ? <CurrentTask card={day.card} Swipe={Swipe} /> : <NoTask day={day} />;
-}
-
-const styles = StyleSheet.create({ loading: { flexGrow: 1 } });
+const styles = StyleSheet.create({ cardArea: { flexGrow: 1 } });

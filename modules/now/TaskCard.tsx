@@ -1,55 +1,45 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import type { IconName } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
+import type { TextProps } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { textLength } from '@/constants/type';
-import type { Phase } from '@/core/arc';
 import type { Card } from '@/core/day';
 import { weightOf } from '@/core/rating';
-import { paletteStyles } from '@/hooks/usePalette';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { ResistanceDots, resistanceLabel } from '@/modules/rating/ResistanceDots';
 
-const PHASE_ICONS: Record<Phase, IconName> = {
-  Start: 'sunrise',
-  'Big one': 'trending-up',
-  Reward: 'gift',
-  Alternate: 'repeat',
-  'Gentle finish': 'sunset',
-};
-const LONG_TITLE = 60;
-const HALO = 260;
+import { PhaseArc } from './PhaseArc';
+
+const LONG_TITLE = 50;
+const ROOM_FOR_ARC = 660;
+
+function titleSize(title: string, short: boolean): TextProps['size'] {
+  if (title.length > LONG_TITLE) return short ? 'body' : 'large';
+  return short ? 'large' : 'task';
+}
 
 export type TaskCardProps = { card: Card; onEdit: () => void };
 
 export function TaskCard({ card: { task, phase, reason }, onEdit }: TaskCardProps): ReactElement {
-  const styles = useStyles();
-  const short = useShortScreen();
+  const short = useShortScreen(ROOM_FOR_ARC);
+  const summary = `${task.title}. ${resistanceLabel(task.resistance)}`;
+  useAnnouncement(`${phase}: ${summary}. ${reason}`);
   return (
     <Panel style={[styles.card, short && styles.shortCard]}>
-      <View style={styles.phase}>
-        <Icon name={PHASE_ICONS[phase]} size={16} tone="accentText" />
-        <Text size="small" tone="accent" strong testID="card-phase">
-          {phase}
-        </Text>
-      </View>
+      <PhaseArc phase={phase} compact={short} />
       <View style={styles.middle}>
-        {!short && <View style={styles.halo} />}
         <Touchable
-          aria-label={`Edit: ${task.title}. ${resistanceLabel(task.resistance)}`}
+          aria-label={`Edit: ${summary}`}
           onPress={onEdit}
           style={[styles.task, short && styles.shortTask]}
         >
-          <Text
-            size={short || task.title.length > LONG_TITLE ? 'large' : 'task'}
-            centered
-            testID="card-title"
-          >
+          <Text size={titleSize(task.title, short)} centered testID="card-title">
             {task.title}
           </Text>
           <View style={styles.weight}>
@@ -68,33 +58,13 @@ export function TaskCard({ card: { task, phase, reason }, onEdit }: TaskCardProp
   );
 }
 
-const useStyles = paletteStyles((palette) => ({
-  card: { flexGrow: 1, overflow: 'hidden' },
-  shortCard: { paddingVertical: SPACE.sm, gap: SPACE.xs },
-  phase: {
-    zIndex: 1,
-    alignSelf: 'center',
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette.accentWash,
-  },
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, paddingTop: SPACE.xxl },
+  shortCard: { paddingTop: SPACE.md, paddingBottom: SPACE.md, gap: SPACE.xs },
   middle: { flexGrow: 1, justifyContent: 'center' },
-  // Room for two lines keeps the title still from card to card.
-  reason: { minHeight: textLength(40) },
-  halo: {
-    position: 'absolute',
-    alignSelf: 'center',
-    height: '94%',
-    maxHeight: HALO,
-    aspectRatio: 1,
-    borderRadius: HALO / 2,
-    backgroundColor: palette.accentWash,
-  },
-  task: { gap: SPACE.lg, borderRadius: RADIUS.row },
+  task: { gap: SPACE.md, borderRadius: RADIUS.row },
   shortTask: { gap: SPACE.xs },
   weight: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
-}));
+  // Room for two lines keeps the title still from card to card.
+  reason: { minHeight: textLength(40) },
+});

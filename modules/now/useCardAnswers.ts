@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { Card } from '@/core/day';
 import { useActions } from '@/hooks/useAppStore';
@@ -15,18 +16,28 @@ export type CardAnswers = {
   noteDrag(dragging: boolean): void;
 };
 
-/** Each answer names the card that was on screen, whatever has changed since. */
-export function useCardAnswers(card: Card): CardAnswers {
+/** Each answer goes to the card on screen. The functions never change, so Done redraws no button. */
+export function useCardAnswers(card: Card | null): CardAnswers {
   const actions = useActions();
   const guard = useTapGuard();
+  const onScreen = useRef(card);
   const draggingUntil = useRef(-Infinity);
+  useLayoutEffect(() => {
+    onScreen.current = card;
+  }, [card]);
+
+  function answer(action: (shown: Card) => void): void {
+    Keyboard.dismiss();
+    if (onScreen.current) action(onScreen.current);
+  }
+
   return {
-    finish: () => guard(() => actions.finish(card)),
-    postpone: () => guard(() => actions.postpone(card)),
-    split: () => actions.openSheet({ kind: 'split', card }),
+    finish: () => guard(() => answer(actions.finish)),
+    postpone: () => guard(() => answer(actions.postpone)),
+    split: () => answer((shown) => actions.openSheet({ kind: 'split', card: shown })),
     edit() {
-      if (performance.now() > draggingUntil.current)
-        actions.openSheet({ kind: 'edit', task: card.task });
+      if (performance.now() <= draggingUntil.current) return;
+      answer(({ task }) => actions.openSheet({ kind: 'edit', task }));
     },
     noteDrag(dragging) {
       draggingUntil.current = dragging ? Infinity : performance.now() + CLICK_AFTER_DRAG_MS;

@@ -9,8 +9,8 @@ import type { DraftProblems, TaskDraft } from '@/core/draft';
 import type { Rating } from '@/core/model';
 
 const QUESTIONS = [
-  { field: 'ease', name: 'Easy?', meaning: 'It takes little effort.' },
-  { field: 'motivation', name: 'Motivating?', meaning: 'You feel like doing it.' },
+  { field: 'ease', name: 'Easy?', meaning: 'Does it take little effort?' },
+  { field: 'motivation', name: 'Motivating?', meaning: 'Do you feel like doing it?' },
 ] as const;
 
 export type RatingQuestionsProps = {

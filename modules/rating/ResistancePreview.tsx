@@ -25,7 +25,7 @@ export function ResistancePreview({
       <ResistanceDots resistance={resistance} />
       {resistance && <Text strong>{weightOf(resistance)}</Text>}
       <Text size="small" tone="muted" style={styles.worth}>
-        {worth ?? 'Answer both to see its weight'}
+        {worth ?? 'Resistance shows here'}
       </Text>
     </View>
   );

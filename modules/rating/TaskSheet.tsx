@@ -48,7 +48,7 @@ export function TaskSheet({ task }: { task: Task | null }): ReactElement {
 function TaskFields({ form }: { form: TaskForm }): ReactElement {
   const firstQuestion = useRef<View>(null);
   // With a title in place the keyboard stays down, so the questions and Save are all in view.
-  const [needsTitle] = useState(form.draft.title.trim() === '');
+  const [needsTitle] = useState(form.draft.title === '');
   useEffect(() => {
     if (!needsTitle) moveFocusTo(firstQuestion);
   }, [needsTitle]);
