@@ -1,11 +1,13 @@
-import { is } from 'valibot';
-import type { GenericSchema } from 'valibot';
+import type { Schema } from '@/core/schemas';
+
+/** Fields that a later release adds are kept, not refused. */
+export const KEEP_UNKNOWN = { mode: 'passthrough' } as const;
 
 /** The record in `text`, or undefined when it is not whole JSON of the right shape. */
-export function decode<T>(schema: GenericSchema<T>, text: string): T | undefined {
+export function decode<T>(schema: Schema<T>, text: string): T | undefined {
   try {
-    const value: unknown = JSON.parse(text);
-    return is(schema, value) ? value : undefined;
+    const result = schema.try(JSON.parse(text), KEEP_UNKNOWN);
+    return result.ok ? result.value : undefined;
   } catch (error) {
     if (error instanceof SyntaxError) return undefined;
     throw error;

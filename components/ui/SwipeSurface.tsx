@@ -26,8 +26,8 @@ function revealed(distance: number): number {
 }
 
 export type SwipeSurfaceProps = {
-  /** The content plays its arrival whenever this changes. */
-  contentKey: string;
+  /** Subscribes to changes of content, each of which plays an arrival. */
+  contentChanges: (listener: () => void) => () => void;
   onSwipeRight: () => void;
   onSwipeLeft: () => void;
   onDrag: (dragging: boolean) => void;
@@ -35,7 +35,7 @@ export type SwipeSurfaceProps = {
 };
 
 export function SwipeSurface({
-  contentKey,
+  contentChanges,
   onSwipeRight,
   onSwipeLeft,
   onDrag,
@@ -44,14 +44,15 @@ export function SwipeSurface({
   const styles = useStyles();
   const offset = useSharedValue(0);
   const scale = useSharedValue(1);
-  const shownKey = useSharedValue(contentKey);
 
-  useEffect(() => {
-    if (shownKey.get() === contentKey) return;
-    shownKey.set(contentKey);
-    offset.set(0);
-    scale.set(withSequence(withTiming(0.96, { duration: 0 }), withTiming(1, SETTLE)));
-  }, [contentKey, offset, scale, shownKey]);
+  useEffect(
+    () =>
+      contentChanges(() => {
+        offset.set(0);
+        scale.set(withSequence(withTiming(0.96, { duration: 0 }), withTiming(1, SETTLE)));
+      }),
+    [contentChanges, offset, scale],
+  );
 
   const pan = Gesture.Pan()
     .withTestId('card-swipe')

@@ -2,29 +2,31 @@ import type { ComponentType, ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { SwipeSurfaceProps } from '@/components/ui/SwipeSurface';
-import type { Day } from '@/core/day';
+import { useAppState } from '@/hooks/useAppStore';
 
 import { NoTask } from './NoTask';
 import { TaskCard } from './TaskCard';
 import type { CardAnswers } from './useCardAnswers';
+import { useCardChanges } from './useCardChanges';
 
 export type CardAreaProps = {
-  /** Null while the records load. */
-  day: Day | null;
+  showing: 'loading' | 'card' | 'nothing';
   answers: CardAnswers;
   /** Arrives just after the first card is on screen. The buttons work without it. */
   Swipe: ComponentType<SwipeSurfaceProps> | undefined;
 };
 
-export function CardArea({ day, answers, Swipe }: CardAreaProps): ReactElement {
-  if (!day) return <ActivityIndicator aria-label="Opening your tasks" style={styles.loading} />;
-  if (!day.card) return <NoTask day={day} />;
+export function CardArea({ showing, answers, Swipe }: CardAreaProps): ReactElement {
+  const cardChanges = useCardChanges();
+  if (showing === 'loading')
+    return <ActivityIndicator aria-label="Opening your tasks" style={styles.loading} />;
+  if (showing === 'nothing') return <NoTask />;
 
-  const card = <TaskCard card={day.card} onEdit={answers.edit} />;
+  const card = <CurrentCard onEdit={answers.edit} />;
   if (!Swipe) return card;
   return (
     <Swipe
-      contentKey={day.card.task.id}
+      contentChanges={cardChanges}
       onSwipeRight={answers.finish}
       onSwipeLeft={answers.postpone}
       onDrag={answers.noteDrag}
@@ -32,6 +34,11 @@ export function CardArea({ day, answers, Swipe }: CardAreaProps): ReactElement {
       {card}
     </Swipe>
   );
+}
+
+function CurrentCard({ onEdit }: { onEdit: () => void }): ReactElement | null {
+  const card = useAppState(({ day }) => day.card);
+  return card && <TaskCard card={card} onEdit={onEdit} />;
 }
 
 const styles = StyleSheet.create({ loading: { flexGrow: 1 } });

@@ -1,18 +1,16 @@
-import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Rising } from '@/components/ui/motion';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACE, TRANSITION_MS } from '@/constants/metrics';
+import { RADIUS, SPACE } from '@/constants/metrics';
 import { LIVE_REGION, useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppState } from '@/hooks/useAppStore';
 import { paletteStyles } from '@/hooks/usePalette';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Feedback } from '@/store/state';
 
 const BAR_HEIGHT = 48;
-const SLIDE = { toValue: 0, duration: TRANSITION_MS, useNativeDriver: Platform.OS !== 'web' };
 
 type Answered = Exclude<Feedback, { kind: 'added' }>;
 
@@ -43,15 +41,11 @@ export function FeedbackBar({ onUndo }: FeedbackBarProps): ReactElement {
 
 function Bar({ feedback, onUndo }: FeedbackBarProps & { feedback: Answered }): ReactElement {
   const styles = useStyles();
-  const reducedMotion = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(reducedMotion ? 0 : SPACE.sm));
   const headline = headlineOf(feedback);
-
-  useEffect(() => Animated.timing(translateY, SLIDE).start(), [translateY]);
   useAnnouncement(`${feedback.title}: ${headline}`);
 
   return (
-    <Animated.View testID="feedback" style={[styles.bar, { transform: [{ translateY }] }]}>
+    <Rising testID="feedback" style={styles.bar}>
       <View style={styles.words}>
         <Text size="small" strong numberOfLines={1}>
           {headline}
@@ -72,7 +66,7 @@ function Bar({ feedback, onUndo }: FeedbackBarProps & { feedback: Answered }): R
           </Text>
         </Touchable>
       )}
-    </Animated.View>
+    </Rising>
   );
 }
 

@@ -9,7 +9,7 @@ import { Settling } from '@/components/ui/Settling';
 import { counted } from '@/constants/wording';
 import type { Day } from '@/core/day';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useActions } from '@/hooks/useAppStore';
+import { useActions, useAppState } from '@/hooks/useAppStore';
 
 function messageFor({ session, postponedCount }: Day): MessageProps {
   if (postponedCount > 0) {
@@ -28,7 +28,8 @@ function messageFor({ session, postponedCount }: Day): MessageProps {
   return { icon: 'sun', title, detail };
 }
 
-export function NoTask({ day }: { day: Day }): ReactElement {
+export function NoTask(): ReactElement {
+  const day = useAppState((state) => state.day);
   const { bringBack } = useActions();
   const message = messageFor(day);
   useAnnouncement(`${message.title} ${message.detail}`);

@@ -23,8 +23,11 @@ export type NowScreenProps = Pick<CardAreaProps, 'Swipe'>;
 
 export function NowScreen({ Swipe }: NowScreenProps): ReactElement {
   const actions = useActions();
-  const day = useAppState(({ launch, day }) => (launch.phase === 'ready' ? day : null));
-  const answers = useCardAnswers(day?.card ?? null);
+  const showing = useAppState(({ launch, day }) => {
+    if (launch.phase !== 'ready') return 'loading';
+    return day.card ? 'card' : 'nothing';
+  });
+  const answers = useCardAnswers();
   const [typing, setTyping] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const cardArea = useRef<View>(null);
@@ -60,10 +63,10 @@ export function NowScreen({ Swipe }: NowScreenProps): ReactElement {
           onLayout={onCardLayout}
           style={styles.cardArea}
         >
-          <CardArea day={day} answers={answers} Swipe={Swipe} />
+          <CardArea showing={showing} answers={answers} Swipe={Swipe} />
         </View>
       </Screen>
-      {day?.card && <AnswerButtons answers={answers} />}
+      {showing === 'card' && <AnswerButtons answers={answers} />}
       <FeedbackBar onUndo={undo} />
       <AdBanner typing={typing} />
     </>

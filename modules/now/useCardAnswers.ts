@@ -1,8 +1,8 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Card } from '@/core/day';
-import { useActions } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useTapGuard } from '@/hooks/useTapGuard';
 
 /** Releasing a drag with a mouse also clicks whatever is under it. */
@@ -16,19 +16,16 @@ export type CardAnswers = {
   noteDrag(dragging: boolean): void;
 };
 
-/** Each answer goes to the card on screen. The functions never change, so Done redraws no button. */
-export function useCardAnswers(card: Card | null): CardAnswers {
-  const actions = useActions();
+/** Each answer goes to the card on screen, even when midnight has passed since it was picked. */
+export function useCardAnswers(): CardAnswers {
+  const { state, actions } = useAppStore();
   const guard = useTapGuard();
-  const onScreen = useRef(card);
   const draggingUntil = useRef(-Infinity);
-  useLayoutEffect(() => {
-    onScreen.current = card;
-  }, [card]);
 
   function answer(action: (shown: Card) => void): void {
     Keyboard.dismiss();
-    if (onScreen.current) action(onScreen.current);
+    const { card } = state.getState().day;
+    if (card) action(card);
   }
 
   return {

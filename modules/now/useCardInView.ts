@@ -6,6 +6,8 @@ import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { SPACE } from '@/constants/metrics';
 import { useAppStore } from '@/hooks/useAppStore';
 
+import { useCardChanges } from './useCardChanges';
+
 /**
  * With large text Home scrolls, and nobody should answer a card that they have not seen.
  * Returns the card's layout handler.
@@ -14,16 +16,16 @@ export function useCardInView(
   scroller: RefObject<ScrollView | null>,
 ): (event: LayoutChangeEvent) => void {
   const { state } = useAppStore();
+  const cardChanges = useCardChanges();
   const cardTop = useRef<number | null>(null);
 
   useEffect(
     () =>
-      state.subscribe(({ day, feedback }, before) => {
-        const answered =
-          day.card?.task.id !== before.day.card?.task.id && feedback?.kind !== 'added';
-        if (answered) scrollTo(scroller, cardTop.current ?? 0);
+      cardChanges(({ feedback }) => {
+        // After an add, the user is still at the field.
+        if (feedback?.kind !== 'added') scrollTo(scroller, cardTop.current ?? 0);
       }),
-    [state, scroller],
+    [cardChanges, scroller],
   );
 
   return ({ nativeEvent: { layout } }) => {

@@ -1,5 +1,3 @@
-import type { GenericSchema } from 'valibot';
-
 import type { Ledger } from '@/core/ledger';
 import { mergeEntries } from '@/core/merge';
 import { completionEntry, isMarker, taskEntry } from '@/core/model';
@@ -12,6 +10,7 @@ import {
   taskSchema,
   versionSchema,
 } from '@/core/schemas';
+import type { Schema } from '@/core/schemas';
 import { DEFAULT_SETTINGS, RECOVERY_SETTINGS, SCHEMA_VERSION } from '@/core/settings';
 import type { Settings } from '@/core/settings';
 
@@ -46,7 +45,7 @@ export function createRepository(
   const queue = createWriteQueue(storage, reportWrite);
   const damaged = new Map<string, string>();
 
-  function checked<T>(schema: GenericSchema<T>, pair: StoredPair | undefined): T | undefined {
+  function checked<T>(schema: Schema<T>, pair: StoredPair | undefined): T | undefined {
     if (!pair || pair[1] === null) return undefined;
     const record = decode(schema, pair[1]);
     if (record === undefined) damaged.set(pair[0], pair[1]);

@@ -1,14 +1,10 @@
-import { union } from 'valibot';
-
 import { completionEntry, taskEntry } from '@/core/model';
 import type { Entry } from '@/core/model';
-import { completionSchema, markerSchema, taskSchema } from '@/core/schemas';
+import { completionSchema, taskOrMarkerSchema } from '@/core/schemas';
 
 import { decode } from '../decode';
 import { keyOf, kindOf } from '../storage/layout';
 import type { SyncRecord } from './types';
-
-const taskOrMarkerSchema = union([taskSchema, markerSchema]);
 
 /** The completion comes first, so that no device sees a done task without its points. */
 export function recordsOf({ task, completion }: Entry): SyncRecord[] {

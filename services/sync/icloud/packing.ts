@@ -1,11 +1,13 @@
+import * as v from '@badrap/valita';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
-import { array, nullable, number, object, parse, string, tuple, union, unknown } from 'valibot';
 
 import { fullTask, taskEntry } from '@/core/model';
 import type { Completion, Entry, Timestamp } from '@/core/model';
-import { completionSchema, markerSchema, taskSchema } from '@/core/schemas';
+import { completionSchema, taskOrMarkerSchema } from '@/core/schemas';
 import { timestampOf } from '@/core/time';
 import { daysBefore, markerOf, PURGE_AFTER_DAYS } from '@/core/upkeep';
+
+import { KEEP_UNKNOWN } from '../../decode';
 
 export const BUCKET_COUNT = 128;
 const KEEP_CLOSED_DAYS = 90;
@@ -39,13 +41,10 @@ export function compacted(entry: Entry, cutoffs: Cutoffs): Entry {
 }
 
 /** doneAt in ms, localDate, resistance, points, combo. Its id is the task's. */
-const completionRow = tuple([number(), string(), number(), number(), number()]);
-const rowsSchema = array(tuple([string(), unknown(), nullable(completionRow)]));
-const entrySchema = object({
-  id: string(),
-  task: nullable(union([taskSchema, markerSchema])),
-  completion: nullable(completionSchema),
-});
+const completionRow = v.tuple([v.number(), v.unknown(), v.unknown(), v.unknown(), v.unknown()]);
+const rowsSchema = v.array(
+  v.tuple([v.string(), taskOrMarkerSchema.nullable(), completionRow.nullable()]),
+);
 
 function rowOf({ doneAt, localDate, resistance, points, comboAtFinish }: Completion): unknown[] {
   return [Date.parse(doneAt), localDate, resistance, points, comboAtFinish];
@@ -63,15 +62,10 @@ export function pack(entries: readonly Entry[]): string {
 /** Throws when the text is not a whole bucket. */
 export function unpack(text: string): Entry[] {
   const rows: unknown = JSON.parse(strFromU8(inflateSync(strToU8(atob(text), true))));
-  return parse(rowsSchema, rows).map(([id, task, row]) => {
-    if (!row) return parse(entrySchema, { id, task, completion: null });
+  return rowsSchema.parse(rows, KEEP_UNKNOWN).map(([id, task, row]) => {
+    if (!row) return { id, task, completion: null };
     const [time, localDate, resistance, points, comboAtFinish] = row;
-    const doneAt = timestampOf(time);
-    const figures = { doneAt, localDate, resistance, points, comboAtFinish };
-    return parse(entrySchema, {
-      id,
-      task,
-      completion: { id, taskId: id, ...figures },
-    });
+    const figures = { doneAt: timestampOf(time), localDate, resistance, points, comboAtFinish };
+    return { id, task, completion: completionSchema.parse({ id, taskId: id, ...figures }) };
   });
 }
