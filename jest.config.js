@@ -10,8 +10,12 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  // These presets would pick uuid's ES module build, which Jest cannot load.
-  moduleNameMapper: { ...shared.moduleNameMapper, '^uuid$': require.resolve('uuid') },
+  // These presets would pick the ES module builds of these two, which Jest cannot load.
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    '^uuid$': require.resolve('uuid'),
+    '^@badrap/valita$': require.resolve('@badrap/valita'),
+  },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['<rootDir>/app/__tests__/support/nativeMocks.js'],
   testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],

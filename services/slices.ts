@@ -10,10 +10,10 @@ export async function inSlices<T>(
   clock: Clock,
   items: readonly T[],
   size: number,
-  work: (slice: T[]) => void,
+  work: (slice: T[]) => void | Promise<void>,
 ): Promise<void> {
   for (const slice of slicesOf(items, size)) {
-    work(slice);
+    await work(slice);
     await pause(clock, 0);
   }
 }

@@ -47,7 +47,7 @@ export function createAppStore(services: Services): AppStore {
       await records.load();
       const { launch, settings } = state.getState();
       if (launch.phase !== 'ready') return;
-      sync.start();
+      void records.whenAllRead().then(sync.start);
       if (settings.consentStarted) void ads.runConsent();
     },
     refresh: records.refresh,
@@ -67,7 +67,8 @@ export function createAppStore(services: Services): AppStore {
       records.updateSettings({ cloudLink: cloudLink && { ...cloudLink, pauseSeen: true } });
     },
     acceptCloudAccount: sync.acceptAccount,
-    share(build) {
+    async share(build) {
+      await records.whenAllRead();
       const { ledger, settings } = state.getState();
       return services.share(build(ledger, settings, services.clock.now()));
     },

@@ -6,17 +6,22 @@ import { comboDeadline, runningCombo } from '@/core/scoring';
 import type { Settings } from '@/core/settings';
 import { localDateOf } from '@/core/time';
 import { purgeDeleted, restoreCompletions } from '@/core/upkeep';
+import { pause } from '@/services/clock/clock';
 import type { Cancel } from '@/services/clock/clock';
 import { messageOf } from '@/services/errors';
+import { inSlices } from '@/services/slices';
 import { SETTINGS_KEY, VERSION_KEY } from '@/services/storage/layout';
-import { createRepository } from '@/services/storage/repository';
+import { createRepository, READ_SLICE } from '@/services/storage/repository';
 
 import type { AppState, Services, StateStore } from './state';
 
 const NO_CHANGE: Change = { entries: [], sessions: [] };
+const FIRST_CARD_MS = 500;
 
 export type Records = {
+  /** Resolves once the card can be shown. Finished tasks are still to come then. */
   load(): Promise<void>;
+  whenAllRead(): Promise<void>;
   /** Saves a change and shows its result, in the session on screen unless `date` says otherwise. */
   commit(change: Change, date?: LocalDate, also?: Partial<AppState>): void;
   updateSettings(fields: Partial<Settings>): void;
@@ -70,18 +75,30 @@ export function createRecords(state: StateStore, { storage, clock, newId }: Serv
     state.setState(settings ? { settings } : { launch: { phase: 'tooNew' } });
   }
 
-  async function readAll(): Promise<void> {
+  async function readCurrent(): Promise<void> {
     state.setState({ launch: { phase: 'opening' } });
     await readSettings();
     if (!mayWrite()) return;
     state.setState({ launch: { phase: 'loading' } });
-    const { entries, sessions } = await repository.readRecords();
+    const { entries, sessions, finishedKeys } = await repository.readCurrent();
     // Merged, not replaced: a task may have been added while the rest was loading.
     const merged = mergeIncoming(state.getState().ledger, entries);
     const damagedKeys = repository.damagedKeys();
     show({ ...merged, sessions }, today(), { launch: { phase: 'ready' }, damagedKeys });
     commitIfAny(restoreCompletions(state.getState().ledger));
     purge();
+    if (finishedKeys.length > 0) void inTurn(() => readFinished(finishedKeys));
+  }
+
+  /** Only Export and sync need finished tasks, so they load behind the first card. */
+  async function readFinished(keys: string[]): Promise<void> {
+    await pause(clock, FIRST_CARD_MS);
+    await inSlices(clock, keys, READ_SLICE, async (slice) => {
+      const { entries } = await repository.read(slice);
+      const { ledger } = state.getState();
+      state.setState({ ledger: applyChange(ledger, mergeIncoming(ledger, entries)) });
+    });
+    state.setState({ damagedKeys: repository.damagedKeys() });
   }
 
   async function readOutsideChange(key: string): Promise<void> {
@@ -101,7 +118,8 @@ export function createRecords(state: StateStore, { storage, clock, newId }: Serv
   storage.onOutsideChange?.((key) => void inTurn(() => readOutsideChange(key)));
 
   return {
-    load: () => inTurn(readAll),
+    load: () => inTurn(readCurrent),
+    whenAllRead: () => lastRead,
     commit,
     purge,
     updateSettings(fields) {

@@ -2,12 +2,7 @@ import { useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { RADIUS, SPACE, TRANSITION_MS } from '@/constants/metrics';
@@ -49,7 +44,8 @@ export function SwipeSurface({
     () =>
       contentChanges(() => {
         offset.set(0);
-        scale.set(withSequence(withTiming(0.96, { duration: 0 }), withTiming(1, SETTLE)));
+        scale.set(0.96);
+        scale.set(withTiming(1, SETTLE));
       }),
     [contentChanges, offset, scale],
   );

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -29,9 +30,9 @@ export type FeedbackBarProps = { onUndo: () => void };
 
 /** Its space is always kept, so the bar covers nothing and moves nothing. */
 export function FeedbackBar({ onUndo }: FeedbackBarProps): ReactElement {
-  const feedback = useAppState((state) =>
-    state.feedback?.kind === 'added' ? null : state.feedback,
-  );
+  const latest = useAppState(({ feedback }) => (feedback?.kind === 'added' ? null : feedback));
+  // Deferred, so that the next card is drawn first.
+  const feedback = useDeferredValue(latest);
   return (
     <View {...LIVE_REGION} style={useStyles().slot}>
       {feedback && <Bar feedback={feedback} onUndo={onUndo} />}

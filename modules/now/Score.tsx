@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +11,8 @@ import { paletteStyles } from '@/hooks/usePalette';
 export function Score(): ReactElement {
   const styles = useStyles();
   const points = useAppState(({ day }) => day.session.points);
-  const combo = useAppState((state) => state.combo);
+  // Deferred, so that the next card is drawn first.
+  const combo = useDeferredValue(useAppState((state) => state.combo));
   return (
     <>
       {combo > 0 && (

@@ -37,5 +37,6 @@ export function useCardInView(
 }
 
 function scrollTo(scroller: RefObject<ScrollView | null>, top: number): void {
-  scroller.current?.scrollTo({ y: top - SPACE.sm, animated: false });
+  // A frame later, the new card has its height.
+  requestAnimationFrame(() => scroller.current?.scrollTo({ y: top - SPACE.sm, animated: false }));
 }

@@ -13,8 +13,8 @@ export function keyOf(kind: RecordKind, id: string): string {
   return `${kind}:${id}`;
 }
 
-export function kindOf(key: string): string {
-  return key.substring(0, key.indexOf(':'));
+export function isKeyOf(kind: RecordKind, key: string): boolean {
+  return key.startsWith(kind) && key[kind.length] === ':';
 }
 
 export function idOf(key: string): string {

@@ -16,19 +16,22 @@ import type { Settings } from '@/core/settings';
 
 import { decode } from '../decode';
 import { slicesOf } from '../slices';
-import { idOf, keyOf, kindOf, pairsFor, SETTINGS_KEY, VERSION_KEY } from './layout';
+import { idOf, isKeyOf, keyOf, pairsFor, SETTINGS_KEY, VERSION_KEY } from './layout';
 import type { DeviceStorage, StoredPair } from './types';
 import { createWriteQueue } from './writeQueue';
 
 /** On phones `multiGet` takes time in the square of its keys. */
-const READ_SLICE = 250;
+export const READ_SLICE = 250;
 
-const isPurged = ({ task }: Entry): boolean => task !== null && isMarker(task);
+const isPurged = (entry: Entry | undefined): boolean =>
+  Boolean(entry?.task && isMarker(entry.task));
 
 export type Repository = {
   /** Null when a newer release wrote the store. Nothing may be saved then. */
   readSettings(): Promise<Settings | null>;
-  readRecords(): Promise<Change>;
+  /** All that the card needs. The tasks that have completions are left for later, as keys. */
+  readCurrent(): Promise<Change & { finishedKeys: string[] }>;
+  read(keys: readonly string[]): Promise<Change>;
   /** The present state of whatever `key` belongs to, after another tab wrote it. */
   readAround(key: string): Promise<Change>;
   damagedKeys(): string[];
@@ -43,44 +46,49 @@ export function createRepository(
   reportWrite: (failure: string | null) => void,
 ): Repository {
   const queue = createWriteQueue(storage, reportWrite);
-  const damaged = new Map<string, string>();
+  const damagedKeys = new Set<string>();
+  const notSetAside = new Map<string, string>();
 
   function checked<T>(schema: Schema<T>, pair: StoredPair | undefined): T | undefined {
     if (!pair || pair[1] === null) return undefined;
     const record = decode(schema, pair[1]);
-    if (record === undefined) damaged.set(pair[0], pair[1]);
-    return record;
+    if (record !== undefined) return record;
+    damagedKeys.add(pair[0]);
+    notSetAside.set(pair[0], pair[1]);
+    return undefined;
   }
 
   /** A damaged value stays where it is until its key is needed, and is copied aside before that. */
   function write(pairs: StoredPair[]): void {
     const copies = pairs.flatMap(([key]): StoredPair[] => {
-      const value = damaged.get(key);
-      damaged.delete(key);
+      const value = notSetAside.get(key);
+      notSetAside.delete(key);
       return value === undefined ? [] : [[`damaged:${key}:${newId()}`, value]];
     });
     queue.save([...copies, ...pairs]);
   }
 
-  function entryIn(pair: StoredPair, kind: string): Entry | undefined {
-    if (kind === 'completion') {
+  function entryIn(pair: StoredPair): Entry | undefined {
+    if (isKeyOf('completion', pair[0])) {
       const completion = checked(completionSchema, pair);
       return completion && completionEntry(completion);
     }
-    if (kind !== 'task' && kind !== 'purged') return undefined;
-    const task = kind === 'task' ? checked(taskSchema, pair) : checked(markerSchema, pair);
-    return task && taskEntry(task);
+    const task = isKeyOf('task', pair[0])
+      ? checked(taskSchema, pair)
+      : isKeyOf('purged', pair[0]) && checked(markerSchema, pair);
+    return task ? taskEntry(task) : undefined;
   }
 
-  async function read(keys: readonly string[]): Promise<Change> {
-    const entries = new Map<string, Entry>();
+  async function read(
+    keys: readonly string[],
+    entries = new Map<string, Entry>(),
+  ): Promise<Change> {
     const sessions: Session[] = [];
     for (const slice of slicesOf(keys, READ_SLICE)) {
       for (const pair of await queue.read(slice)) {
-        const kind = kindOf(pair[0]);
-        const session = kind === 'session' && checked(sessionSchema, pair);
+        const session = isKeyOf('session', pair[0]) && checked(sessionSchema, pair);
         if (session) sessions.push(session);
-        const entry = entryIn(pair, kind);
+        const entry = entryIn(pair);
         if (entry) entries.set(entry.id, mergeEntries(entries.get(entry.id), entry));
       }
     }
@@ -95,19 +103,33 @@ export function createRepository(
       if (settings?.[1] === null) return DEFAULT_SETTINGS;
       return checked(settingsSchema, settings) ?? RECOVERY_SETTINGS;
     },
-    async readRecords() {
+    async readCurrent() {
       const keys = await storage.keys();
-      const records = await read(keys);
+      const known = new Map<string, Entry>();
+      const { sessions } = await read(
+        keys.filter((key) => !isKeyOf('task', key)),
+        known,
+      );
+
+      const finishedKeys: string[] = [];
+      const otherKeys: string[] = [];
+      const besideMarker: string[] = [];
+      for (const key of keys.filter((one) => isKeyOf('task', one))) {
+        const entry = known.get(idOf(key));
+        (entry?.completion ? finishedKeys : otherKeys).push(key);
+        if (entry && !entry.completion) besideMarker.push(key);
+      }
+      const { entries } = await read(otherKeys, known);
       // A purge that was cut short leaves the title beside the marker.
-      const purged = new Set(records.entries.filter(isPurged).map(({ id }) => keyOf('task', id)));
-      write(keys.filter((key) => purged.has(key)).map((key) => [key, null]));
-      return records;
+      write(besideMarker.filter((key) => isPurged(known.get(idOf(key)))).map((key) => [key, null]));
+      return { entries, sessions, finishedKeys };
     },
+    read,
     readAround(key) {
       const kinds = ['completion', 'task', 'purged'] as const;
-      return read(kindOf(key) === 'session' ? [key] : kinds.map((kind) => keyOf(kind, idOf(key))));
+      return read(isKeyOf('session', key) ? [key] : kinds.map((kind) => keyOf(kind, idOf(key))));
     },
-    damagedKeys: () => [...damaged.keys()],
+    damagedKeys: () => [...damagedKeys],
     save: (ledger, change) => write(pairsFor(ledger, change)),
     saveSettings: (settings) => write([[SETTINGS_KEY, JSON.stringify(settings)]]),
     retry: () => write([]),

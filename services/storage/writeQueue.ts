@@ -5,7 +5,7 @@ export type WriteQueue = {
   /** Writes these pairs, and any that failed before. A null value removes the key. */
   save(pairs: readonly StoredPair[]): void;
   /** What each key will hold once the queue is written. */
-  read(keys: readonly string[]): Promise<StoredPair[]>;
+  read(keys: readonly string[]): Promise<readonly StoredPair[]>;
 };
 
 /** `report` gets the cause after a failed write, and null once everything is saved. */
@@ -49,6 +49,7 @@ export function createWriteQueue(
     },
     async read(keys) {
       const stored = await storage.read(keys);
+      if (unsaved.size === 0) return stored;
       return stored.map(([key, value]) => [
         key,
         unsaved.has(key) ? (unsaved.get(key) ?? null) : value,

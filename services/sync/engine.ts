@@ -123,6 +123,7 @@ export function createSyncEngine(cloud: SyncStore, clock: Clock, host: SyncHost)
 
   return {
     start() {
+      if (phase !== 'stopped') return;
       phase = 'idle';
       const status = cloud.status();
       if (status.state === 'off') host.report(status);

@@ -3,7 +3,7 @@ import type { Entry } from '@/core/model';
 import { completionSchema, taskOrMarkerSchema } from '@/core/schemas';
 
 import { decode } from '../decode';
-import { keyOf, kindOf } from '../storage/layout';
+import { isKeyOf, keyOf } from '../storage/layout';
 import type { SyncRecord } from './types';
 
 /** The completion comes first, so that no device sees a done task without its points. */
@@ -22,7 +22,7 @@ export function recordsOf({ task, completion }: Entry): SyncRecord[] {
 
 /** Undefined for a damaged record, which the device that owns it will push again. */
 export function entryOf({ key, value }: SyncRecord): Entry | undefined {
-  if (kindOf(key) === 'completion') {
+  if (isKeyOf('completion', key)) {
     const completion = decode(completionSchema, value);
     return completion && completionEntry(completion);
   }

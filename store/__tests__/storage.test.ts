@@ -11,7 +11,11 @@ let clock;
 beforeEach(() => {
   clock = createManualClock(MORNING);
 });
-const launch = (stored = storedData(tasks)) => new Device(clock, { stored }).open();
+async function launch(stored = storedData(tasks)) {
+  const device = await new Device(clock, { stored }).open();
+  await clock.advance(1000);
+  return device;
+}
 const saved = () => clock.advance(0);
 
 test('a restart shows the same card, points and combo', async () => {
@@ -122,7 +126,9 @@ test.each([0, 1, 2, 3])(
     device.storage.writesLeft = writes;
     device.finish();
     await saved();
-    const { ledger, day } = (await device.restart()).state;
+    await device.restart();
+    await clock.advance(1000);
+    const { ledger, day } = device.state;
     expect([ledger.entries.get('r1').task.status, day.session.points]).toEqual(
       writes === 0 ? ['pending', 0] : ['done', 10],
     );
@@ -142,6 +148,16 @@ test.each([0, 1, 2])(
     expect((await device.restart()).state.ledger.open.has('r1')).toBe(true);
   },
 );
+
+test('the card does not wait for finished tasks, but Export does', async () => {
+  const stored = storedData(sampleRecords({ open: 3, done: 600 }, MORNING, 2));
+  const device = await new Device(clock, { stored }).open();
+  expect([device.tasks.length, device.state.ledger.entries.size]).toEqual([3, 603]);
+  const build = jest.fn(() => device.tasks.length);
+  void device.actions.share(build);
+  await clock.advance(1000);
+  expect(build).toHaveReturnedWith(603);
+});
 
 test('a newer store is refused and nothing is written', async () => {
   const stored = { ...storedData(tasks), schemaVersion: '2' };
