@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -36,7 +37,8 @@ export type PhaseArcProps = { phase: Phase; compact: boolean };
 /** The phase's name, under the day's arc with the phase marked on it. */
 export function PhaseArc({ phase, compact }: PhaseArcProps): ReactElement {
   const styles = useStyles();
-  const { icon, degrees } = STOPS[phase];
+  // Deferred, so that the words of the next card are drawn first.
+  const { icon, degrees } = STOPS[useDeferredValue(phase)];
   return (
     <View style={compact ? styles.line : styles.stack}>
       {compact ? (

@@ -9,10 +9,10 @@ import { useAppState } from '@/hooks/useAppStore';
 import { paletteStyles } from '@/hooks/usePalette';
 
 export function Score(): ReactElement {
-  const styles = useStyles();
-  const points = useAppState(({ day }) => day.session.points);
   // Deferred, so that the next card is drawn first.
+  const points = useDeferredValue(useAppState(({ day }) => day.session.points));
   const combo = useDeferredValue(useAppState((state) => state.combo));
+  const styles = useStyles();
   return (
     <>
       {combo > 0 && (
