@@ -6,7 +6,7 @@ import type { Ledger } from './ledger';
 import type { LocalDate } from './model';
 import { localDateOf } from './time';
 
-export const GRID_DAYS = 70;
+const GRID_DAYS = 70;
 
 export type Shade = 0 | 1 | 2 | 3;
 export type ActivityDay = { date: LocalDate; count: number; shade: Shade };

@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-export const TITLE_LIMIT = 120;
+const TITLE_LIMIT = 120;
 /** Room for 120 of the longest emoji. Beyond it lie only piles of combining marks. */
 const CODE_UNIT_LIMIT = TITLE_LIMIT * 20;
 

@@ -126,3 +126,16 @@ test('the Enter that confirms Japanese input submits nothing', async ({ page, ap
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('title-field')).toHaveValue('買い物');
 });
+
+test('an empty field opens the sheet at its title, flush with the bottom', async ({
+  page,
+  app,
+}) => {
+  await app.open();
+  await app.type('');
+  await expect(page.getByTestId('title-field')).toBeFocused();
+  await app.rate(2, 2);
+  await expect
+    .poll(async () => Math.round((await app.button('Save').boundingBox()).y))
+    .toBe(844 - 16 - 50);
+});

@@ -30,6 +30,11 @@
       #root {
         display: flex;
       }
+      /* Focusing a field in a sheet that is still sliding in must not scroll what clips it. */
+      [role='dialog'],
+      [role='dialog'] > div {
+        overflow: clip !important;
+      }
       textarea {
         field-sizing: content;
       }

@@ -36,7 +36,7 @@ function fewestHeavyNeighbours(order: readonly boolean[]): number {
 }
 
 /** Finishes a list card by card and names the promises that the order broke. */
-export function brokenPromises(ratings: readonly Rating[]): string[] {
+function brokenPromises(ratings: readonly Rating[]): string[] {
   const order = new Planner(ratings).finishAll().map((card) => card.task);
   const pattern = order.map(heavy);
   const resistances = order.map((task) => task.resistance);

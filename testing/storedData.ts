@@ -2,7 +2,7 @@ import type { Completion, Task } from '@/core/model';
 import { DEFAULT_SETTINGS } from '@/core/settings';
 import type { Settings } from '@/core/settings';
 
-export const REFUSED_ALL: Settings = {
+const REFUSED_ALL: Settings = {
   ...DEFAULT_SETTINGS,
   adIntroSeen: true,
   adConsent: 'generic',

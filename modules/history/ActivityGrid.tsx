@@ -24,7 +24,7 @@ export function ActivityGrid({ days }: { days: ActivityDay[] }): ReactElement {
         The last ten weeks
       </Text>
       <Text size="small" tone="muted">
-        From {days[0] && format(parseISO(days[0].date), 'd MMMM')}, top left, to today, outlined
+        {days[0] && format(parseISO(days[0].date), 'd MMMM')} to today
       </Text>
       <View style={styles.grid}>
         <View aria-hidden style={styles.weekdays}>
