@@ -16,7 +16,7 @@ import { createRepository, READ_SLICE } from '@/services/storage/repository';
 import type { AppState, Services, StateStore } from './state';
 
 const NO_CHANGE: Change = { entries: [], sessions: [] };
-const FIRST_CARD_MS = 500;
+const FIRST_CARD_MS = 900;
 
 export type Records = {
   /** Resolves once the card can be shown. Finished tasks are still to come then. */
@@ -81,10 +81,9 @@ export function createRecords(state: StateStore, { storage, clock, newId }: Serv
     if (!mayWrite()) return;
     state.setState({ launch: { phase: 'loading' } });
     const { entries, sessions, finishedKeys } = await repository.readCurrent();
-    // Merged, not replaced: a task may have been added while the rest was loading.
-    const merged = mergeIncoming(state.getState().ledger, entries);
     const damagedKeys = repository.damagedKeys();
-    show({ ...merged, sessions }, today(), { launch: { phase: 'ready' }, damagedKeys });
+    // Laid over the ledger, which may hold a task that was added during the read.
+    show({ entries, sessions }, today(), { launch: { phase: 'ready' }, damagedKeys });
     commitIfAny(restoreCompletions(state.getState().ledger));
     purge();
     if (finishedKeys.length > 0) void inTurn(() => readFinished(finishedKeys));
