@@ -1,7 +1,7 @@
 import { dayOf } from '@/core/day';
 import { applyChange } from '@/core/ledger';
 import { mergeIncoming } from '@/core/merge';
-import type { Change, LocalDate } from '@/core/model';
+import type { Change, Entry, LocalDate } from '@/core/model';
 import { comboDeadline, runningCombo } from '@/core/scoring';
 import type { Settings } from '@/core/settings';
 import { localDateOf } from '@/core/time';
@@ -11,12 +11,14 @@ import type { Cancel } from '@/services/clock/clock';
 import { messageOf } from '@/services/errors';
 import { inSlices } from '@/services/slices';
 import { SETTINGS_KEY, VERSION_KEY } from '@/services/storage/layout';
-import { createRepository, READ_SLICE } from '@/services/storage/repository';
+import { createRepository } from '@/services/storage/repository';
 
 import type { AppState, Services, StateStore } from './state';
 
 const NO_CHANGE: Change = { entries: [], sessions: [] };
-const FIRST_CARD_MS = 900;
+const FIRST_CARD_MS = 500;
+/** Small, since a tap may have to wait for one slice. */
+const BACKGROUND_SLICE = 50;
 
 export type Records = {
   /** Resolves once the card can be shown. Finished tasks are still to come then. */
@@ -92,12 +94,12 @@ export function createRecords(state: StateStore, { storage, clock, newId }: Serv
   /** Only Export and sync need finished tasks, so they load behind the first card. */
   async function readFinished(keys: string[]): Promise<void> {
     await pause(clock, FIRST_CARD_MS);
-    await inSlices(clock, keys, READ_SLICE, async (slice) => {
-      const { entries } = await repository.read(slice);
-      const { ledger } = state.getState();
-      state.setState({ ledger: applyChange(ledger, mergeIncoming(ledger, entries)) });
+    const entries: Entry[] = [];
+    await inSlices(clock, keys, BACKGROUND_SLICE, async (slice) => {
+      entries.push(...(await repository.read(slice)).entries);
     });
-    state.setState({ damagedKeys: repository.damagedKeys() });
+    const damagedKeys = repository.damagedKeys();
+    show(mergeIncoming(state.getState().ledger, entries), undefined, { damagedKeys });
   }
 
   async function readOutsideChange(key: string): Promise<void> {

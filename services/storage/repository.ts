@@ -21,7 +21,7 @@ import type { DeviceStorage, StoredPair } from './types';
 import { createWriteQueue } from './writeQueue';
 
 /** On phones `multiGet` takes time in the square of its keys. */
-export const READ_SLICE = 250;
+const READ_SLICE = 250;
 
 const isPurged = (entry: Entry | undefined): boolean =>
   Boolean(entry?.task && isMarker(entry.task));
