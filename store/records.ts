@@ -16,7 +16,7 @@ import { createRepository } from '@/services/storage/repository';
 import type { AppState, Services, StateStore } from './state';
 
 const NO_CHANGE: Change = { entries: [], sessions: [] };
-const FIRST_CARD_MS = 500;
+const FIRST_CARD_MS = 1500;
 /** Small, since a tap may have to wait for one slice. */
 const BACKGROUND_SLICE = 50;
 

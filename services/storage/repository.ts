@@ -104,17 +104,17 @@ export function createRepository(
       return checked(settingsSchema, settings) ?? RECOVERY_SETTINGS;
     },
     async readCurrent() {
-      const keys = await storage.keys();
+      const taskKeys: string[] = [];
+      const restKeys: string[] = [];
+      for (const key of await storage.keys())
+        (isKeyOf('task', key) ? taskKeys : restKeys).push(key);
       const known = new Map<string, Entry>();
-      const { sessions } = await read(
-        keys.filter((key) => !isKeyOf('task', key)),
-        known,
-      );
+      const { sessions } = await read(restKeys, known);
 
       const finishedKeys: string[] = [];
       const otherKeys: string[] = [];
       const besideMarker: string[] = [];
-      for (const key of keys.filter((one) => isKeyOf('task', one))) {
+      for (const key of taskKeys) {
         const entry = known.get(idOf(key));
         (entry?.completion ? finishedKeys : otherKeys).push(key);
         if (entry && !entry.completion) besideMarker.push(key);

@@ -13,7 +13,7 @@ beforeEach(() => {
 });
 async function launch(stored = storedData(tasks)) {
   const device = await new Device(clock, { stored }).open();
-  await clock.advance(1000);
+  await clock.advance(2000);
   return device;
 }
 const saved = () => clock.advance(0);
@@ -127,7 +127,7 @@ test.each([0, 1, 2, 3])(
     device.finish();
     await saved();
     await device.restart();
-    await clock.advance(1000);
+    await clock.advance(2000);
     const { ledger, day } = device.state;
     expect([ledger.entries.get('r1').task.status, day.session.points]).toEqual(
       writes === 0 ? ['pending', 0] : ['done', 10],
@@ -155,7 +155,7 @@ test('the card does not wait for finished tasks, but Export does', async () => {
   expect([device.tasks.length, device.state.ledger.entries.size]).toEqual([3, 603]);
   const build = jest.fn(() => device.tasks.length);
   void device.actions.share(build);
-  await clock.advance(1000);
+  await clock.advance(2000);
   expect(build).toHaveReturnedWith(603);
 });
 
