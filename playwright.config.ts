@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import { LAUNCH_OPTIONS } from './testing/chromium';
 
+// A zone in which it is about noon, so that no test meets a real midnight.
+const hoursPastNoon = new Date().getUTCHours() - 12;
+process.env.TZ = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -12,6 +16,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: 'http://127.0.0.1:4173',
+    timezoneId: process.env.TZ,
     viewport: { width: 390, height: 844 },
     launchOptions: LAUNCH_OPTIONS,
     actionTimeout: 15_000,

@@ -98,12 +98,16 @@ test('a long list is virtualised and scrolls to its end', async ({ page, app }) 
     Array.from({ length: 150 }, (_, n) => pendingTask(`t${n}`, R[3], n, `Task ${n}.`)),
   );
   await app.tab('All tasks');
-  await app.button(/^Edit: Task 149\./).hover();
+  const rows = app.button(/^Edit: /);
   await expect(async () => {
-    await page.mouse.wheel(0, 3000);
+    // Back and forth, since the list renders more only when it hears a scroll.
+    for (const row of [rows.nth(-3), rows.last()]) {
+      await row.evaluate((node) => node.scrollIntoView({ block: 'end' }));
+      await page.waitForTimeout(150);
+    }
     await expect(page.getByText('Task 0.')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [50] });
-  expect(await app.button(/^Edit: /).count()).toBeLessThan(100);
+  expect(await rows.count()).toBeLessThan(100);
 });
 
 test('both ad answers can be changed under Privacy and ads', async ({ page, app }) => {
