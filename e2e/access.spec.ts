@@ -117,12 +117,15 @@ test('nothing moves when idle, nor after Done when motion is reduced', async ({ 
     page.evaluate(async (name) => {
       const seen = new Set();
       document.querySelector(`[aria-label="${name}"]`)?.click();
+      // The undo bar may come a frame or two after the card, which is not motion.
+      while (!document.querySelector('[data-testid=feedback]'))
+        await new Promise(requestAnimationFrame);
       for (let frame = 0; frame < 20; frame += 1) {
         await new Promise(requestAnimationFrame);
         const boxes = ['card-title', 'feedback'].map((id) =>
           document.querySelector(`[data-testid=${id}]`)?.getBoundingClientRect(),
         );
-        if (frame > 1) seen.add(JSON.stringify(boxes));
+        seen.add(JSON.stringify(boxes));
       }
       return seen.size;
     }, action);
