@@ -23,7 +23,7 @@ export function Navigator({ parts }: NavigatorProps): ReactElement {
   const { background } = usePalette();
   const { closeSheet } = useActions();
   const ready = useAppState(({ launch }) => launch.phase === 'ready');
-  // These screens show all the records, so they wait for all of them.
+  // The other screens wait for the records, or they would show an empty list and no points.
   const screens = ready ? parts : null;
   const waiting = <ActivityIndicator aria-label="Opening" style={styles.fill} />;
 

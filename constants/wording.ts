@@ -1,5 +1,4 @@
 export const APP_NAME = 'Single Task Focus';
-export const CLOSED_ELSEWHERE = 'This task was just finished or removed somewhere else.';
 
 /** "1 task", "2 tasks". */
 export function counted(count: number, noun: string): string {

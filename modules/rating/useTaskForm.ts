@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
-import { CLOSED_ELSEWHERE } from '@/constants/wording';
 import { BLANK_DRAFT, checkDraft } from '@/core/draft';
 import type { DraftProblems, TaskDraft } from '@/core/draft';
-import type { Task } from '@/core/model';
+import type { RatedTitle, Task } from '@/core/model';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useTapGuard } from '@/hooks/useTapGuard';
+import { useSave } from '@/hooks/useSave';
 import { draftKeyOf } from '@/store/state';
 
 export type TaskForm = {
@@ -22,13 +21,10 @@ export type TaskForm = {
 export function useTaskForm(task: Task | null): TaskForm {
   const { state, actions } = useAppStore();
   const key = draftKeyOf(task);
-  const guard = useTapGuard();
   // The sheet keeps its own copy, so it does not go blank while it slides away.
   const [draft, setDraft] = useState<TaskDraft>(
     () => state.getState().taskDrafts[key] ?? task ?? BLANK_DRAFT,
   );
-  const [saveTried, setSaveTried] = useState(false);
-  const [refusal, setRefusal] = useState<string | null>(null);
   const { task: valid, problems, titleLength } = checkDraft(draft);
 
   function leave(keptDraft?: TaskDraft): void {
@@ -36,26 +32,26 @@ export function useTaskForm(task: Task | null): TaskForm {
     actions.closeSheet();
   }
 
+  function store(rated: RatedTitle): boolean {
+    if (task) return actions.edit(task.id, rated);
+    actions.add(rated);
+    return true;
+  }
+
+  const { save, tried, refusal } = useSave(valid, store, leave);
+
   return {
     draft,
     complete: valid !== null,
     // What is missing waits for Save; a title that is too long is pointed out at once.
-    problems: saveTried
+    problems: tried
       ? { ...problems, title: refusal ?? problems.title }
       : { title: titleLength > 0 ? problems.title : null, ease: null, motivation: null },
     change(fields) {
       setDraft({ ...draft, ...fields });
       actions.keepTaskDraft(key, { ...draft, ...fields });
     },
-    save() {
-      setSaveTried(true);
-      if (!valid) return;
-      guard(() => {
-        if (!task) actions.add(valid);
-        else if (!actions.edit(task.id, valid)) return setRefusal(CLOSED_ELSEWHERE);
-        leave();
-      });
-    },
+    save,
     cancel: () => leave(task ? undefined : { ...BLANK_DRAFT, title: draft.title }),
     remove() {
       if (task) actions.remove(task.id);

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { CLOSED_ELSEWHERE } from '@/constants/wording';
 import type { Card } from '@/core/day';
 import type { RatedTitle } from '@/core/model';
 import { checkPieces, MOST_PIECES, newPiece, suggestPieces } from '@/core/split';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useTapGuard } from '@/hooks/useTapGuard';
+import { useSave } from '@/hooks/useSave';
 import { draftKeyOf } from '@/store/state';
 import type { PieceDraft } from '@/store/state';
 
@@ -28,15 +27,12 @@ export type SplitForm = {
 export function useSplitForm(card: Card): SplitForm {
   const { state, actions } = useAppStore();
   const draftKey = draftKeyOf(card.task);
-  const guard = useTapGuard();
   const [pieces, setPieces] = useState<PieceDraft[]>(
     () =>
       state.getState().pieceDrafts[draftKey] ??
       suggestPieces(card.task).map((piece, key) => ({ ...piece, key })),
   );
   const [focus, setFocus] = useState<SplitForm['focus']>(null);
-  const [saveTried, setSaveTried] = useState(false);
-  const [refusal, setRefusal] = useState<string | null>(null);
   const { pieces: valid, rowProblems, problem } = checkPieces(pieces);
 
   function update(next: PieceDraft[]): void {
@@ -55,10 +51,12 @@ export function useSplitForm(card: Card): SplitForm {
     actions.closeSheet();
   }
 
+  const { save, tried, refusal } = useSave(valid, (rated) => actions.split(card, rated), leave);
+
   return {
     pieces,
     rowProblems,
-    problem: saveTried ? (refusal ?? problem) : null,
+    problem: tried ? (refusal ?? problem) : null,
     focus,
     change: (key, fields) =>
       update(pieces.map((piece) => (piece.key === key ? { ...piece, ...fields } : piece))),
@@ -70,14 +68,7 @@ export function useSplitForm(card: Card): SplitForm {
       else Keyboard.dismiss();
     },
     remove: (key) => update(pieces.filter((piece) => piece.key !== key)),
-    save() {
-      setSaveTried(true);
-      if (!valid) return;
-      guard(() => {
-        if (actions.split(card, valid)) leave();
-        else setRefusal(CLOSED_ELSEWHERE);
-      });
-    },
+    save,
     cancel: leave,
   };
 }
